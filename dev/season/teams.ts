@@ -1,0 +1,53 @@
+type TeamRow = [number: number, name: string, city: string, region: string];
+
+const TEAM_ROWS: TeamRow[] = [
+  [254, 'Blue Comets', 'San Jose', 'CA'],
+  [618, 'Gear Hawks', 'Olympia', 'WA'],
+  [1234, 'Iron Owls', 'Tacoma', 'WA'],
+  [1507, 'Circuit Breakers', 'Spokane', 'WA'],
+  [1862, 'Copper Foxes', 'Bend', 'OR'],
+  [2093, 'Tidal Torque', 'Astoria', 'OR'],
+  [2340, 'Steel Salmon', 'Bellingham', 'WA'],
+  [2611, 'Quantum Quails', 'Redding', 'CA'],
+  [2877, 'Torque Tigers', 'Salem', 'OR'],
+  [3105, 'Rivet Ravens', 'Renton', 'WA'],
+  [3368, 'Cascade Coders', 'Issaquah', 'WA'],
+  [3592, 'Mecha Moose', 'Missoula', 'MT'],
+  [3814, 'Flux Falcons', 'Eugene', 'OR'],
+  [4076, 'Binary Bears', 'Tumwater', 'WA'],
+  [4410, 'Volt Vikings', 'Everett', 'WA'],
+  [4659, 'Piston Pirates', 'Bremerton', 'WA'],
+  [4923, 'Solar Flares', 'Kennewick', 'WA'],
+  [5148, 'Kinetic Kraken', 'Seattle', 'WA'],
+  [5521, 'Byte Force', 'Beaverton', 'OR'],
+  [5790, 'Lug Nuts', 'Puyallup', 'WA'],
+  [6034, 'Aurora Alloy', 'Anchorage', 'AK'],
+  [6287, 'Servo Spartans', 'Nampa', 'ID'],
+  [6502, 'Logic Lynx', 'Corvallis', 'OR'],
+  [6845, 'Timber Tech', 'Longview', 'WA'],
+  [7119, 'Ohm Rangers', 'Pullman', 'WA'],
+  [7406, 'Carbon Coyotes', 'Reno', 'NV'],
+  [7730, 'Red Shift', 'Portland', 'OR'],
+  [7988, 'Pixel Pumas', 'Auburn', 'WA'],
+  [8241, 'Titanium Otters', 'Gig Harbor', 'WA'],
+  [8473, 'Dynamo Dragons', 'Medford', 'OR'],
+  [8716, 'Vector Wolves', 'Boise', 'ID'],
+  [8952, 'Spare Parts', 'Lacey', 'WA'],
+  [9187, 'Neon Narwhals', 'Anacortes', 'WA'],
+  [9420, 'Summit Sparks', 'Wenatchee', 'WA'],
+  [9653, 'Robo Herons', 'Shelton', 'WA'],
+  [9804, 'Delta Drive', 'Stockton', 'CA'],
+  [10077, 'Atomic Acorns', 'Richland', 'WA'],
+  [10194, 'Los Engranes', 'Pasco', 'WA'],
+  [10312, 'Rookie Rockets', 'Yakima', 'WA'],
+  [10488, 'Sprockets', 'Kent', 'WA'],
+];
+
+export const TEAMS = TEAM_ROWS.map(([number, name, city, region]) => ({
+  number,
+  name,
+  city,
+  region,
+}));
+
+export type FictionalTeam = (typeof TEAMS)[number];

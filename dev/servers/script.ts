@@ -1,0 +1,39 @@
+import {constants} from 'node:os';
+
+import once from 'lodash/once';
+
+import {StartupError} from './startupError';
+
+const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
+const cleanups: (() => Promise<unknown>)[] = [];
+
+/** Cleanups run before the script exits, in reverse order of registration. */
+export const registerCleanup = (cleanup: () => Promise<unknown>) => {
+  cleanups.push(cleanup);
+};
+
+// npm forwards Ctrl-C to a process that the terminal has already signalled.
+const exitAfterCleanup = once(async (exitCode: number) => {
+  while (cleanups.length > 0) {
+    await cleanups.pop()?.().catch(console.error);
+  }
+  process.exit(exitCode);
+});
+
+export const exitWithError = (error: unknown) => {
+  console.error(error instanceof StartupError ? error.message : error);
+  void exitAfterCleanup(1);
+};
+
+/** Runs `main`, which resolves with the exit code, and cleans up however it ends. */
+export const runScript = (main: () => Promise<number>) => {
+  for (const signal of TERMINATION_SIGNALS) {
+    process.on(
+      signal,
+      () => void exitAfterCleanup(128 + constants.signals[signal]),
+    );
+  }
+  process.on('uncaughtException', exitWithError);
+  main().then(exitAfterCleanup, exitWithError);
+};
