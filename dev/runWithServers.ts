@@ -13,7 +13,7 @@ runScript(async () => {
   await startServers();
 
   const subprocess = execa(command, args, {
-    env: EMULATOR_ENVIRONMENT,
+    env: {...process.env, ...EMULATOR_ENVIRONMENT},
     preferLocal: true,
     reject: false,
     stdio: 'inherit',

@@ -3,12 +3,14 @@ import path from 'node:path';
 
 import {object} from 'yup';
 
+import {LOOPBACK_HOST, PORTS} from '../ports';
 import {sendJson, startHttpServer} from './httpServer';
 import {StartupError} from './startupError';
 
 /** Response bodies of The Blue Alliance API v3, by request path. */
 export type DirectoryResponses = Record<string, unknown>;
 
+export const DIRECTORY_URL = `http://${LOOPBACK_HOST}:${PORTS.directory}`;
 export const DIRECTORY_API_KEY = 'local-directory-key';
 
 const fixtureSchema = object({'/status': object().required()})

@@ -7,7 +7,7 @@ import firebaseConfig from '../../firebase.json';
 import functionsPackage from '../../functions/package.json';
 import {ROOT_DIRECTORY, STACK_DIRECTORY} from '../paths';
 import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '../ports';
-import {DIRECTORY_API_KEY} from './directoryServer';
+import {DIRECTORY_API_KEY, DIRECTORY_URL} from './directoryServer';
 import {StartupError} from './startupError';
 
 const FUNCTION_PARAMETERS = {
@@ -15,7 +15,7 @@ const FUNCTION_PARAMETERS = {
   SMTP_PORT: String(PORTS.smtp),
   SMTP_SENDER: 'sign-in@pitcard.example',
   SMTP_REQUIRE_TLS: 'false',
-  TBA_BASE_URL: `http://${LOOPBACK_HOST}:${PORTS.directory}`,
+  TBA_BASE_URL: DIRECTORY_URL,
 };
 
 // The emulator asks Secret Manager for a secret that is missing or empty here.
@@ -26,7 +26,10 @@ const FUNCTION_SECRETS = {
   TBA_API_KEY: DIRECTORY_API_KEY,
 };
 
-const createAddress = (port: number) => ({host: LOOPBACK_HOST, port});
+// EMULATOR_BIND_HOST=0.0.0.0 lets a phone on the local network connect.
+const BIND_HOST = String(process.env.EMULATOR_BIND_HOST ?? LOOPBACK_HOST);
+
+const createAddress = (port: number) => ({host: BIND_HOST, port});
 
 const EMULATOR_CONFIG = {
   firestore: {rules: path.join(ROOT_DIRECTORY, firebaseConfig.firestore.rules)},

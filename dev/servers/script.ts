@@ -6,17 +6,23 @@ import {StartupError} from './startupError';
 
 const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
-const cleanups: (() => Promise<unknown>)[] = [];
+type Cleanup = () => Promise<void> | void;
+
+const cleanups: Cleanup[] = [];
 
 /** Cleanups run before the script exits, in reverse order of registration. */
-export const registerCleanup = (cleanup: () => Promise<unknown>) => {
+export const registerCleanup = (cleanup: Cleanup) => {
   cleanups.push(cleanup);
 };
 
 // npm forwards Ctrl-C to a process that the terminal has already signalled.
 const exitAfterCleanup = once(async (exitCode: number) => {
   while (cleanups.length > 0) {
-    await cleanups.pop()?.().catch(console.error);
+    try {
+      await cleanups.pop()?.();
+    } catch (error) {
+      console.error(error);
+    }
   }
   process.exit(exitCode);
 });

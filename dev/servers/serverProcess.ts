@@ -40,7 +40,8 @@ export const startServerProcess = ({
   const logPath = path.join(STACK_DIRECTORY, `${name}.log`);
   const subprocess = execa(command, args, {
     cwd,
-    env: {...OFFLINE_ENVIRONMENT, ...env},
+    env: {...process.env, ...OFFLINE_ENVIRONMENT, ...env},
+    preferLocal: true,
     stdin: 'ignore',
     all: true,
     buffer: false,

@@ -18,7 +18,7 @@ export const startServers = async ({
 }: ServerOptions = {}) => {
   await checkPrerequisites();
   await checkPorts();
-  const fixturePath = process.env.DIRECTORY_FIXTURE_PATH;
+  const fixturePath = String(process.env.DIRECTORY_FIXTURE_PATH ?? '');
   const directoryResponses = fixturePath
     ? await readDirectoryFixture(fixturePath)
     : createSeasonResponses();
