@@ -1,4 +1,4 @@
-import {object} from 'yup';
+import {object, ValidationError} from 'yup';
 
 import {
   createUnlistedTeam,
@@ -73,8 +73,13 @@ const profileSchema = object({
 });
 
 export const parseStatus = (record: unknown) => {
-  const status = statusSchema.validateSync(record);
-  return {season: status.current_season, maxTeamPage: status.max_team_page};
+  // The schema's own message is written for forms, and names no field.
+  if (!statusSchema.isValidSync(record, {strict: true})) {
+    throw new ValidationError(
+      `/status has no valid current_season or max_team_page: ${JSON.stringify(record)}`,
+    );
+  }
+  return {season: record.current_season, maxTeamPage: record.max_team_page};
 };
 
 export const parseEvent = (record: unknown): EventDetails => {
