@@ -46,11 +46,12 @@ export const test = baseTest.extend<Fixtures>({
 
   scout: async ({workspace}, provide) => provide(await addScout(workspace)),
 
-  openClient: async ({browser, baseURL = ''}, provide) => {
+  openClient: async ({browser, baseURL}, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async account => {
       const context = await browser.newContext({
-        storageState: account && createStorageState(baseURL, account),
+        storageState:
+          account && baseURL ? createStorageState(baseURL, account) : undefined,
       });
       contexts.push(context);
       return startClient(context);
