@@ -37,8 +37,8 @@ export interface ScoutCard extends WorkspaceRecord {
 
 /** The editor's unsaved copy of the card with the same `id`. */
 export interface CardDraft extends Omit<ScoutCard, 'deleted'> {
-  /** True when the editor was opened on a saved card. */
-  isEdit: boolean;
+  /** True when the editor was opened on a card that the server had stored. */
+  existsOnServer: boolean;
 }
 
 const isStorableAnswer = (answer: unknown) => {

@@ -1,0 +1,116 @@
+import {Mutex} from 'async-mutex';
+import noop from 'lodash/noop';
+import type {Storage} from 'redux-persist';
+
+import type {KeyValueStorage} from '../../services/deviceServices';
+import {ServiceError} from '../../services/serviceError';
+
+// Android cannot read a row larger than its 2 MB CursorWindow.
+export const ROW_MAX_BYTES = 1_500_000;
+
+/** A slice has the key `name`; a collection has the keys `name/0`, `name/1`... */
+export const getPartitionKey = (name: string, index: number) =>
+  `${name}/${index}`;
+
+const getSliceName = (key: string) => key.split('/')[0];
+
+const serializeRow = (key: string, value: object) => {
+  const text = JSON.stringify(value);
+  const byteCount = new TextEncoder().encode(text).length;
+  if (byteCount > ROW_MAX_BYTES) {
+    throw new RangeError(
+      `Row "${key}" has ${byteCount} bytes; the limit is ${ROW_MAX_BYTES}`,
+    );
+  }
+  return text;
+};
+
+export interface StorageAdapter extends Storage {
+  /**
+   * Resolves once the newest value of each of the slice's rows is stored, and
+   * rejects if one cannot be. redux-persist's own `flush` resolves either way.
+   */
+  confirmWrites: (sliceName: string) => Promise<void>;
+  /** Drops the writes that redux-persist makes while `task` runs. */
+  runWithoutWrites: <Result>(task: () => Promise<Result>) => Promise<Result>;
+  clear: () => Promise<void>;
+}
+
+export const createStorageAdapter = (
+  storage: KeyValueStorage,
+  initialRows: Map<string, object>,
+): StorageAdapter => {
+  const unwrittenRows = new Map<string, object>();
+  // AsyncStorage does not order its calls, so each key has a lock.
+  const mutexes = new Map<string, Mutex>();
+  let isAcceptingWrites = true;
+
+  const writeRow = (key: string) => {
+    const mutex = mutexes.get(key) ?? new Mutex();
+    mutexes.set(key, mutex);
+    return mutex.runExclusive(async () => {
+      const value = unwrittenRows.get(key);
+      if (!value) {
+        return;
+      }
+      await storage.setItem(key, serializeRow(key, value));
+      if (unwrittenRows.get(key) === value) {
+        unwrittenRows.delete(key);
+      }
+    });
+  };
+
+  return {
+    getItem: (key: string) => {
+      const row = initialRows.get(key);
+      initialRows.delete(key);
+      return Promise.resolve(row);
+    },
+
+    setItem: async (key: string, value: object) => {
+      if (isAcceptingWrites) {
+        // redux-persist mutates `value` on the next change.
+        unwrittenRows.set(key, {...value});
+        // A failed row stays unwritten: `confirmWrites` retries and reports it.
+        await writeRow(key).catch(noop);
+      }
+    },
+
+    removeItem: (key: string) => storage.removeItem(key),
+
+    confirmWrites: async sliceName => {
+      const keys = [...unwrittenRows.keys()].filter(
+        key => getSliceName(key) === sliceName,
+      );
+      try {
+        await Promise.all(keys.map(writeRow));
+      } catch (error) {
+        throw new ServiceError(
+          'resource-exhausted',
+          `Failed to store slice "${sliceName}"`,
+          {
+            reason: 'storageWriteFailed',
+            cause: error,
+          },
+        );
+      }
+    },
+
+    runWithoutWrites: async task => {
+      isAcceptingWrites = false;
+      try {
+        return await task();
+      } finally {
+        isAcceptingWrites = true;
+      }
+    },
+
+    clear: async () => {
+      unwrittenRows.clear();
+      await Promise.all(
+        [...mutexes.values()].map(mutex => mutex.waitForUnlock()),
+      );
+      await storage.clear();
+    },
+  };
+};

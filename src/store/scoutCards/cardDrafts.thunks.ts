@@ -1,0 +1,114 @@
+import isEqual from 'lodash/isEqual';
+import {v4 as generateUuid} from 'uuid';
+
+import {normalizeCardValues} from '../../domain/cardValidation';
+import type {CardDraft} from '../../domain/scoutCard';
+import {getNextUpdatedAt} from '../../domain/workspaceRecord';
+import type {AppThunk} from '../appThunk';
+import {selectLatestTemplate} from '../fieldTemplates/fieldTemplates.selectors';
+import type {RootState} from '../rootReducer';
+import {requireMemberIds, selectDataOwner} from '../session/session.selectors';
+import {selectQueueEntry} from '../syncQueue/syncQueue.selectors';
+import {
+  selectCachedCard,
+  selectDraft,
+  selectSavedCard,
+} from './scoutCards.selectors';
+import {cardDrafts} from './scoutCards.slice';
+
+interface DraftTarget {
+  eventKey: string;
+  teamNumber: number;
+  cardId?: string;
+}
+
+const copySavedCard = (state: RootState, cardId: string): CardDraft | null => {
+  const savedCard = selectSavedCard(state, cardId);
+  if (!savedCard) {
+    return null;
+  }
+  const {deleted, ...card} = savedCard;
+  return {...card, existsOnServer: Boolean(selectCachedCard(state, cardId))};
+};
+
+const hasChanges = (state: RootState, draft: CardDraft) =>
+  !isEqual(
+    normalizeCardValues(draft.values),
+    selectSavedCard(state, draft.id)?.values ?? {},
+  );
+
+/**
+ * Returns what the editor starts from: the stored draft of `cardId`, a copy of
+ * that card, or a blank card. Stores nothing. Returns null when `cardId` is
+ * unknown, or when a blank card has no published template.
+ */
+export const prepareDraft =
+  ({eventKey, teamNumber, cardId}: DraftTarget): AppThunk<CardDraft | null> =>
+  (_dispatch, getState) => {
+    const state = getState();
+    if (cardId) {
+      return selectDraft(state, cardId) ?? copySavedCard(state, cardId);
+    }
+    const template = selectLatestTemplate(state);
+    if (!template) {
+      return null;
+    }
+    const {userId, scoutTeamId} = requireMemberIds(state);
+    const createdAt = Date.now();
+    return {
+      id: generateUuid(),
+      scoutTeamId,
+      eventKey,
+      teamNumber,
+      templateId: template.id,
+      templateVersion: template.version,
+      values: {},
+      authorId: userId,
+      createdAt,
+      updatedAt: createdAt,
+      existsOnServer: false,
+    };
+  };
+
+export const discardDraft =
+  (cardId: string): AppThunk =>
+  async (dispatch, _getState, {persistence}) => {
+    dispatch(cardDrafts.removeRecords([cardId]));
+    await persistence.confirmWrites(cardDrafts);
+  };
+
+/** Resolves once stored. A draft that holds no change is removed instead. */
+export const saveDraft =
+  (draft: CardDraft): AppThunk =>
+  async (dispatch, getState, {persistence}) => {
+    const state = getState();
+    // An editor that unmounts after a wipe must not write to the empty storage.
+    if (!selectDataOwner(state)) {
+      return;
+    }
+    if (!hasChanges(state, draft)) {
+      return dispatch(discardDraft(draft.id));
+    }
+    const updatedAt = getNextUpdatedAt(
+      selectDraft(state, draft.id),
+      selectSavedCard(state, draft.id),
+    );
+    dispatch(cardDrafts.putRecords([{...draft, updatedAt}]));
+    await persistence.confirmWrites(cardDrafts);
+  };
+
+/** Removes each draft that Save had replaced when the process ended. */
+export const removeObsoleteDrafts =
+  (): AppThunk<void> => (dispatch, getState) => {
+    const state = getState();
+    const isObsolete = (draft: CardDraft) => {
+      const queuedCard = selectQueueEntry(state, 'card', draft.id)?.record;
+      return queuedCard
+        ? draft.updatedAt <= queuedCard.updatedAt
+        : !hasChanges(state, draft);
+    };
+    const obsoleteDrafts = cardDrafts
+      .listRecords(state.cardDrafts)
+      .filter(isObsolete);
+    dispatch(cardDrafts.removeRecords(obsoleteDrafts.map(draft => draft.id)));
+  };

@@ -1,0 +1,43 @@
+import {normalizeCardValues} from '../../domain/cardValidation';
+import type {CardDraft, ScoutCard} from '../../domain/scoutCard';
+import {getNextUpdatedAt} from '../../domain/workspaceRecord';
+import type {AppThunk} from '../appThunk';
+import {selectQueueEntry} from '../syncQueue/syncQueue.selectors';
+import {enqueueRecord} from '../syncQueue/syncQueue.thunks';
+import {selectCachedCard, selectDraft} from './scoutCards.selectors';
+import {cardDrafts} from './scoutCards.slice';
+
+const enqueueCard =
+  (card: ScoutCard, {existsOnServer}: {existsOnServer: boolean}): AppThunk =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const cachedCard = selectCachedCard(state, card.id);
+    const entry = selectQueueEntry(state, 'card', card.id);
+    const updatedAt = getNextUpdatedAt(
+      card,
+      cachedCard,
+      entry?.record,
+      selectDraft(state, card.id),
+    );
+    await dispatch(
+      enqueueRecord({
+        kind: 'card',
+        record: {...card, updatedAt},
+        existsOnServer:
+          existsOnServer || Boolean(cachedCard ?? entry?.existsOnServer),
+      }),
+    );
+    // Only now: until the entry is stored, the draft is the only copy.
+    dispatch(cardDrafts.removeRecords([card.id]));
+  };
+
+/** Resolves once the card is stored as pending. The caller validates `values`. */
+export const saveCard = ({existsOnServer, ...card}: CardDraft) =>
+  enqueueCard(
+    {...card, values: normalizeCardValues(card.values), deleted: false},
+    {existsOnServer},
+  );
+
+/** Queues a tombstone, even for an unsynced card: its upload may have been stored. */
+export const deleteCard = (card: ScoutCard) =>
+  enqueueCard({...card, values: {}, deleted: true}, {existsOnServer: false});

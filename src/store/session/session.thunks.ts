@@ -1,0 +1,91 @@
+import type {AuthUser} from '../../services/serverServices';
+import type {AppThunk} from '../appThunk';
+import {selectQueueEntries} from '../syncQueue/syncQueue.selectors';
+import {markAuthRestored} from '../syncStatus/syncStatus.slice';
+import {removeForeignRecords} from '../workspace/foreignRecords.thunks';
+import {sendRequest} from './sendRequest';
+import {
+  selectAuthUser,
+  selectDataOwner,
+  selectScoutTeamId,
+} from './session.selectors';
+import {
+  type Profile,
+  setAuthUser,
+  setDataOwner,
+  setProfile,
+} from './session.slice';
+import {selectUnsyncedCounts} from './unsyncedRecords.selectors';
+
+const wipeLocalData =
+  (): AppThunk =>
+  async (_dispatch, _getState, {services, persistence}) => {
+    await persistence.clear();
+    await services.photoFiles.deleteAllFiles();
+    await services.sharing.deleteSharedFiles();
+  };
+
+/** Wipes the previous user's data, and gives the device to the signed-in user. */
+export const replaceDataOwner = (): AppThunk => async (dispatch, getState) => {
+  const authUser = selectAuthUser(getState());
+  if (authUser) {
+    await dispatch(wipeLocalData());
+    dispatch(setDataOwner(authUser));
+  }
+};
+
+export const applyAuthUser =
+  (authUser: AuthUser | null): AppThunk =>
+  async (dispatch, getState) => {
+    // The queue still names its owner when the session row was corrupt.
+    const ownerId =
+      selectDataOwner(getState())?.id ??
+      selectQueueEntries(getState())[0]?.userId;
+    const isOwner =
+      authUser && (ownerId === undefined || ownerId === authUser.id);
+    dispatch(isOwner ? setDataOwner(authUser) : setAuthUser(authUser));
+    dispatch(markAuthRestored());
+
+    if (
+      authUser &&
+      !isOwner &&
+      selectUnsyncedCounts(getState()).totalCount === 0
+    ) {
+      await dispatch(replaceDataOwner());
+    }
+  };
+
+/** Applies the server's copy of the user, which decides the current workspace. */
+export const applyProfile =
+  ({displayName, scoutTeamId}: Profile): AppThunk<void> =>
+  dispatch => {
+    dispatch(setProfile({displayName, scoutTeamId}));
+    dispatch(removeForeignRecords());
+  };
+
+export const updateDisplayName =
+  (displayName: string): AppThunk =>
+  async (dispatch, getState) => {
+    await dispatch(
+      sendRequest(({users}) => users.updateDisplayName({displayName})),
+    );
+    dispatch(
+      setProfile({displayName, scoutTeamId: selectScoutTeamId(getState())}),
+    );
+  };
+
+export const signOut =
+  (): AppThunk =>
+  async (dispatch, _getState, {services}) => {
+    await services.auth.signOut();
+    // Stops sync now, so that no response writes to the emptied storage.
+    dispatch(setAuthUser(null));
+    await dispatch(wipeLocalData());
+  };
+
+export const deleteAccount =
+  (): AppThunk =>
+  async (dispatch, _getState, {services}) => {
+    await services.users.deleteAccount({});
+    await dispatch(signOut());
+  };

@@ -1,0 +1,72 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+export type ServerConnection = 'connecting' | 'connected' | 'disconnected';
+
+export type UploadLoopName = 'records' | 'photos';
+
+export interface UploadLoopStatus {
+  isUploading: boolean;
+  nextAttemptAt: number | null;
+}
+
+interface SyncStatusState {
+  isAuthRestored: boolean;
+  /** What the device reports. The server may still be unreachable. */
+  isOnline: boolean;
+  serverConnection: ServerConnection;
+  uploadLoops: Record<UploadLoopName, UploadLoopStatus>;
+  /** The entries uploaded since the queue last had none pending. */
+  uploadedCount: number;
+}
+
+export const IDLE_LOOP_STATUS: UploadLoopStatus = {
+  isUploading: false,
+  nextAttemptAt: null,
+};
+
+const initialState: SyncStatusState = {
+  isAuthRestored: false,
+  isOnline: true,
+  serverConnection: 'connecting',
+  uploadLoops: {records: IDLE_LOOP_STATUS, photos: IDLE_LOOP_STATUS},
+  uploadedCount: 0,
+};
+
+/** The only slice that is not persisted. */
+export const syncStatusSlice = createSlice({
+  name: 'syncStatus',
+  initialState,
+  reducers: {
+    markAuthRestored: state => {
+      state.isAuthRestored = true;
+    },
+    setOnline: (state, {payload}: PayloadAction<boolean>) => {
+      state.isOnline = payload;
+    },
+    setServerConnection: (
+      state,
+      {payload}: PayloadAction<ServerConnection>,
+    ) => {
+      state.serverConnection = payload;
+    },
+    setUploadLoopStatus: (
+      state,
+      {
+        payload,
+      }: PayloadAction<{name: UploadLoopName; status: UploadLoopStatus}>,
+    ) => {
+      Object.assign(state.uploadLoops[payload.name], payload.status);
+    },
+    setUploadedCount: (state, {payload}: PayloadAction<number>) => {
+      state.uploadedCount = payload;
+    },
+  },
+});
+
+export const {
+  markAuthRestored,
+  setOnline,
+  setServerConnection,
+  setUploadLoopStatus,
+  setUploadedCount,
+} = syncStatusSlice.actions;

@@ -1,0 +1,109 @@
+import {milliseconds} from 'date-fns/milliseconds';
+import difference from 'lodash/difference';
+
+import {
+  TOMBSTONE_RETENTION_DAYS,
+  type WorkspaceRecord,
+} from '../../domain/workspaceRecord';
+import type {ChangeSet, ChangeSubscription} from '../../services/subscription';
+import type {
+  CollectionState,
+  RecordCollection,
+} from '../../store/recordCollection';
+import type {RootState} from '../../store/rootReducer';
+import {
+  setChangeCursor,
+  setLastSyncedAt,
+} from '../../store/syncStatus/syncCursors.slice';
+import {reportSyncFailure, type WorkspaceSyncContext} from '../syncContext';
+import {subscribeWithRetry} from './subscribeWithRetry';
+
+// A server timestamp is the time of the request, not of the commit, so a record
+// can appear with a timestamp slightly before the cursor.
+const CURSOR_OVERLAP_MS = 60_000;
+
+// An older cursor could miss a deletion whose tombstone has been purged.
+const CURSOR_MAX_AGE_MS = milliseconds({days: TOMBSTONE_RETENTION_DAYS - 5});
+
+interface ChangeSource<SyncedRecord> {
+  cache: RecordCollection<SyncedRecord>;
+  selectCacheState: (state: RootState) => CollectionState<SyncedRecord>;
+  subscribe: ChangeSubscription<SyncedRecord>;
+  /** Receives the ids of the records that were stored or removed. */
+  onCacheUpdate?: (ids: string[]) => void;
+}
+
+/** Keeps `cache` current by downloading only what changed after its cursor. */
+export const subscribeToChanges = <SyncedRecord extends WorkspaceRecord>(
+  context: WorkspaceSyncContext,
+  {
+    cache,
+    selectCacheState,
+    subscribe,
+    onCacheUpdate,
+  }: ChangeSource<SyncedRecord>,
+) => {
+  const {dispatch, getState, persistence, scoutTeamId} = context;
+  const reportFailure = (error: unknown) =>
+    reportSyncFailure(context, `download:${cache.name}`, error);
+
+  // Without a cursor the first result is complete, and it proves that any of
+  // these ids that it lacks has been purged.
+  let unconfirmedIds: string[] = [];
+
+  const getCursorPosition = () => {
+    const cursor = getState().syncCursors.changeCursors[cache.name];
+    const isUsable =
+      cursor?.scoutTeamId === scoutTeamId &&
+      Math.abs(Date.now() - cursor.receivedAt) <= CURSOR_MAX_AGE_MS;
+    return isUsable ? cursor.serverUpdatedAt : null;
+  };
+
+  const storeChanges = async ({
+    records,
+    maxServerUpdatedAt,
+  }: ChangeSet<SyncedRecord>) => {
+    const receivedIds = records.map(record => record.id);
+    const purgedIds = difference(unconfirmedIds, receivedIds);
+    unconfirmedIds = [];
+    dispatch(cache.removeRecords(purgedIds));
+    dispatch(cache.putRecords(records));
+    onCacheUpdate?.([...receivedIds, ...purgedIds]);
+
+    // The cursor advances only past records that are stored.
+    await persistence.confirmWrites(cache);
+    const serverUpdatedAt = Math.max(
+      getCursorPosition() ?? 0,
+      maxServerUpdatedAt,
+    );
+    const receivedAt = Date.now();
+    dispatch(
+      setChangeCursor({
+        cacheName: cache.name,
+        cursor: {scoutTeamId, serverUpdatedAt, receivedAt},
+      }),
+    );
+    dispatch(setLastSyncedAt(receivedAt));
+  };
+
+  return subscribeWithRetry<ChangeSet<SyncedRecord>>(
+    observer => {
+      const position = getCursorPosition();
+      if (position === null) {
+        unconfirmedIds = cache
+          .listRecords(selectCacheState(getState()))
+          .map(record => record.id);
+        return subscribe({scoutTeamId, updatedAfter: 0}, observer);
+      }
+      unconfirmedIds = [];
+      return subscribe(
+        {scoutTeamId, updatedAfter: Math.max(0, position - CURSOR_OVERLAP_MS)},
+        observer,
+      );
+    },
+    {
+      onData: changes => void storeChanges(changes).catch(reportFailure),
+      onError: reportFailure,
+    },
+  );
+};

@@ -1,0 +1,107 @@
+import type {User} from '../../domain/account';
+import type {Subscription, Unsubscribe} from '../../services/subscription';
+import {templateCache} from '../../store/fieldTemplates/fieldTemplates.slice';
+import {followCache} from '../../store/followedEvents/followedEvents.slice';
+import {deleteUnusedPhotoFiles} from '../../store/photos/photoFiles.thunks';
+import {photoCache} from '../../store/photos/photos.slice';
+import {robotProfileCache} from '../../store/robotProfiles/robotProfiles.slice';
+import {cardCache} from '../../store/scoutCards/scoutCards.slice';
+import {applyProfile} from '../../store/session/session.thunks';
+import {setServerConnection} from '../../store/syncStatus/syncStatus.slice';
+import {
+  putScoutTeam,
+  setMemberships,
+} from '../../store/workspace/workspace.slice';
+import {
+  reportSyncFailure,
+  type SyncContext,
+  type WorkspaceSyncContext,
+} from '../syncContext';
+import {subscribeToChanges} from './changeSubscription';
+import {subscribeWithRetry} from './subscribeWithRetry';
+
+const NEW_USER_PROFILE = {displayName: '', scoutTeamId: null};
+
+/**
+ * The user can read this document with or without a workspace, so it reveals a
+ * removal, and it stands for the state of the shared connection.
+ */
+export const subscribeToUser = (context: SyncContext) => {
+  const {services, userId, dispatch, dispatchThunk} = context;
+  const markDisconnected = () => dispatch(setServerConnection('disconnected'));
+
+  return subscribeWithRetry<User | null>(
+    observer => services.users.subscribeToUser(userId, observer),
+    {
+      onData: user => {
+        dispatch(setServerConnection('connected'));
+        dispatchThunk(applyProfile(user ?? NEW_USER_PROFILE));
+      },
+      onDisconnect: markDisconnected,
+      onError: error => {
+        markDisconnected();
+        reportSyncFailure(context, 'download:user', error);
+      },
+    },
+  );
+};
+
+export const subscribeToWorkspace = (
+  context: WorkspaceSyncContext,
+): Unsubscribe[] => {
+  const {services, scoutTeamId, dispatch, dispatchThunk} = context;
+
+  const subscribeToResult = <Data>(
+    name: string,
+    subscribe: Subscription<Data>,
+    onData: (data: Data) => void,
+  ) =>
+    subscribeWithRetry<Data>(observer => subscribe(scoutTeamId, observer), {
+      onData,
+      onError: error => reportSyncFailure(context, `download:${name}`, error),
+    });
+
+  return [
+    subscribeToResult(
+      'scoutTeam',
+      services.scoutTeams.subscribeToScoutTeam,
+      scoutTeam => {
+        if (scoutTeam) {
+          dispatch(putScoutTeam(scoutTeam));
+        }
+      },
+    ),
+    subscribeToResult(
+      'memberships',
+      services.memberships.subscribeToMemberships,
+      memberships => dispatch(setMemberships(memberships)),
+    ),
+    subscribeToResult(
+      templateCache.name,
+      services.fieldTemplates.subscribeToTemplates,
+      templates => dispatch(templateCache.putRecords(templates)),
+    ),
+    subscribeToResult(
+      followCache.name,
+      services.followedEvents.subscribeToFollowedEvents,
+      follows => dispatch(followCache.putRecords(follows)),
+    ),
+    subscribeToChanges(context, {
+      cache: cardCache,
+      selectCacheState: state => state.scoutCards,
+      subscribe: services.scoutCards.subscribeToCards,
+    }),
+    subscribeToChanges(context, {
+      cache: robotProfileCache,
+      selectCacheState: state => state.robotProfiles,
+      subscribe: services.robotProfiles.subscribeToRobotProfiles,
+    }),
+    subscribeToChanges(context, {
+      cache: photoCache,
+      selectCacheState: state => state.photos,
+      subscribe: services.photos.subscribeToPhotos,
+      onCacheUpdate: photoIds =>
+        dispatchThunk(deleteUnusedPhotoFiles(photoIds)),
+    }),
+  ];
+};
