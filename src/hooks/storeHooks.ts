@@ -1,0 +1,9 @@
+import {useDispatch, useSelector, useStore} from 'react-redux';
+
+import type {AppDispatch} from '../store/appThunk';
+import type {AppRuntime} from '../store/openStore';
+import type {RootState} from '../store/rootReducer';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppRuntime['store']>();
