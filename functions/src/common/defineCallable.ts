@@ -17,9 +17,11 @@ const parseInput = <Name extends CallableName>(
   try {
     return callableSchemas[name].validateSync(data ?? {}, {stripUnknown: true});
   } catch (error) {
+    // Yup throws a TypeError for a key such as `constructor`. As `internal`,
+    // the app would retry that input forever.
     throw error instanceof ValidationError
       ? createParameterError(error.path || 'data', error.message)
-      : error;
+      : createParameterError('data', String(error));
   }
 };
 

@@ -1,3 +1,4 @@
+import {getPhotoKey} from '../../../src/domain/photoChunk';
 import {collections} from '../common/collections';
 import {defineCallable} from '../common/defineCallable';
 import {assertParameterEquals, createRejection} from '../common/errors';
@@ -9,6 +10,9 @@ import {deleteChunks} from './photoChunks';
 export const deletePhoto = defineCallable('deletePhoto', (input, callerId) => {
   const {id, scoutTeamId, updatedAt} = input;
   assertParameterEquals(input, 'deleted', true);
+  if (input.remoteKey !== null) {
+    assertParameterEquals(input, 'remoteKey', getPhotoKey(input));
+  }
 
   return firestore.runTransaction(async transaction => {
     const {role} = await requireMember(transaction, scoutTeamId, callerId);
