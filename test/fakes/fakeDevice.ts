@@ -1,0 +1,68 @@
+import type {
+  DeviceServices,
+  PhotoFiles,
+  SocialCredential,
+  SocialProvider,
+} from '../../src/services/deviceServices';
+import type {FakeNetwork} from './fakeNetwork';
+import {createFakeStorage} from './fakeStorage';
+
+export const PICKED_IMAGE_BASE64 = 'cGlja2VkIGltYWdl';
+
+const URI_PREFIX = 'file:///photos/';
+
+const createFakePhotoFiles = () => {
+  /** Base64 data by photo id. */
+  const files = new Map<string, string>();
+  const photoFiles: PhotoFiles = {
+    findUri: async photoId =>
+      files.has(photoId) ? URI_PREFIX + photoId : null,
+    readBase64: async localUri => files.get(localUri.replace(URI_PREFIX, '')),
+    writeBase64: async (photoId, base64) => {
+      files.set(photoId, base64);
+      return URI_PREFIX + photoId;
+    },
+    deleteFiles: async photoIds =>
+      photoIds.forEach(photoId => files.delete(photoId)),
+    deleteAllFiles: async () => files.clear(),
+  };
+  return {...photoFiles, files};
+};
+
+export const createFakeDevice = (network: FakeNetwork) => {
+  const photoFiles = createFakePhotoFiles();
+  return {
+    storage: createFakeStorage(),
+    connectivity: network.connectivity,
+    photoFiles,
+    photoPicker: {
+      requestCameraPermission: jest.fn(async () => true),
+      checkCameraPermission: jest.fn(async () => true),
+      openSettings: jest.fn(async () => {}),
+      pickPhoto: jest.fn(async (_source, photoId) => {
+        await photoFiles.writeBase64(photoId, PICKED_IMAGE_BASE64);
+        return {width: 1600, height: 1200};
+      }),
+    },
+    socialSignIn: {
+      providers: ['google', 'apple'] as SocialProvider[],
+      requestCredential: jest.fn(
+        async (): Promise<SocialCredential | null> => null,
+      ),
+    },
+    sharing: {
+      shareText: jest.fn(async _text => {}),
+      shareCsvFile: jest.fn(async (_fileName, _content) => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
+    haptics: {
+      playSelection: jest.fn(),
+      playSuccess: jest.fn(),
+      playError: jest.fn(),
+    },
+    crashReporter: {
+      reportUncaughtError: jest.fn(),
+      reportSyncFailure: jest.fn(),
+    },
+  } satisfies DeviceServices;
+};

@@ -1,0 +1,110 @@
+import isEqual from 'lodash/isEqual';
+
+import {getMembershipId} from '../../src/domain/scoutTeam';
+import {ServiceError} from '../../src/services/serviceError';
+import type {FakeNetwork} from './fakeNetwork';
+import type {FakeServer} from './fakeServer';
+
+/** Like Firestore's, these subscriptions deliver asynchronously and end on an error. */
+export const createFakeSubscriptions = (
+  server: FakeServer,
+  network: FakeNetwork,
+  getUserId: () => string,
+) => {
+  const listen = (
+    observer,
+    scoutTeamId: string | null,
+    deliverSnapshot: () => void,
+  ) => {
+    let isActive = true;
+
+    const evaluate = async () => {
+      await Promise.resolve();
+      if (!isActive) {
+        return;
+      }
+      if (!network.isOnline()) {
+        observer.onDisconnect?.();
+      } else if (
+        scoutTeamId &&
+        !server.memberships.get(getMembershipId(scoutTeamId, getUserId()))
+      ) {
+        unsubscribe();
+        observer.onError(
+          new ServiceError(
+            'permission-denied',
+            `Not a member of ${scoutTeamId}`,
+          ),
+        );
+      } else {
+        deliverSnapshot();
+      }
+    };
+
+    const unsubscribeFromNetwork = network.connectivity.subscribe(evaluate);
+    server.emitter.on('change', evaluate);
+    const unsubscribe = () => {
+      isActive = false;
+      unsubscribeFromNetwork();
+      server.emitter.off('change', evaluate);
+    };
+    return unsubscribe;
+  };
+
+  const listenToResult = (
+    observer,
+    scoutTeamId: string | null,
+    readResult: () => unknown,
+  ) => {
+    let deliveredResult;
+    return listen(observer, scoutTeamId, () => {
+      const result = readResult();
+      if (!isEqual(result, deliveredResult)) {
+        deliveredResult = result;
+        observer.onData(result);
+      }
+    });
+  };
+
+  return {
+    subscribeToUser: (userId, observer) =>
+      listenToResult(observer, null, () => server.users.get(userId)),
+
+    subscribeToScoutTeam: (scoutTeamId, observer) =>
+      listenToResult(observer, scoutTeamId, () =>
+        server.scoutTeams.get(scoutTeamId),
+      ),
+
+    createWorkspaceSubscription: collection => (scoutTeamId, observer) =>
+      listenToResult(observer, scoutTeamId, () =>
+        collection.list().filter(record => record.scoutTeamId === scoutTeamId),
+      ),
+
+    createChangeSubscription:
+      collection =>
+      ({scoutTeamId, updatedAfter}, observer) => {
+        const deliveredDocuments = new WeakSet();
+        let isFirstSnapshot = true;
+        return listen(observer, scoutTeamId, () => {
+          const changes = {records: [], maxServerUpdatedAt: 0};
+          for (const document of collection.documents.values()) {
+            const isMatch =
+              document.record.scoutTeamId === scoutTeamId &&
+              document.serverUpdatedAt > updatedAfter;
+            if (isMatch && !deliveredDocuments.has(document)) {
+              deliveredDocuments.add(document);
+              changes.records.push(document.record);
+              changes.maxServerUpdatedAt = Math.max(
+                changes.maxServerUpdatedAt,
+                document.serverUpdatedAt,
+              );
+            }
+          }
+          if (isFirstSnapshot || changes.records.length > 0) {
+            isFirstSnapshot = false;
+            observer.onData(changes);
+          }
+        });
+      },
+  };
+};
