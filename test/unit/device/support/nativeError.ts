@@ -1,0 +1,2 @@
+export const createNativeError = (code, message = 'Native failure') =>
+  Object.assign(new Error(message), {code});
