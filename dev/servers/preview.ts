@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+
 import {PREVIEW_DIRECTORY} from '../paths';
 import {PORTS} from '../ports';
 import {startServerProcess} from './serverProcess';
@@ -23,5 +25,6 @@ export const startPreview = async () => {
     env: {EXPO_NO_TYPESCRIPT_SETUP: '1'},
     readyPattern: /Waiting on http/,
   });
-  await prebuildBundle();
+  // After a timeout here, the browser's request still gets the bundle.
+  await prebuildBundle().catch(noop);
 };

@@ -1,7 +1,5 @@
 import {constants} from 'node:os';
 
-import once from 'lodash/once';
-
 import {StartupError} from './startupError';
 
 const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
@@ -9,14 +7,19 @@ const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 type Cleanup = () => Promise<void> | void;
 
 const cleanups: Cleanup[] = [];
+let isExiting = false;
 
 /** Cleanups run before the script exits, in reverse order of registration. */
 export const registerCleanup = (cleanup: Cleanup) => {
   cleanups.push(cleanup);
 };
 
-// npm forwards Ctrl-C to a process that the terminal has already signalled.
-const exitAfterCleanup = once(async (exitCode: number) => {
+const exitAfterCleanup = async (exitCode: number) => {
+  // npm forwards Ctrl-C to a process that the terminal has already signalled.
+  if (isExiting) {
+    return;
+  }
+  isExiting = true;
   while (cleanups.length > 0) {
     try {
       await cleanups.pop()?.();
@@ -25,9 +28,13 @@ const exitAfterCleanup = once(async (exitCode: number) => {
     }
   }
   process.exit(exitCode);
-});
+};
 
 export const exitWithError = (error: unknown) => {
+  // Stopping the servers fails the requests that are in flight.
+  if (isExiting) {
+    return;
+  }
   console.error(error instanceof StartupError ? error.message : error);
   void exitAfterCleanup(1);
 };
