@@ -4,16 +4,16 @@ import {colors} from '../theme/colors';
 import {spacing, TOUCH_TARGET_SIZE} from '../theme/metrics';
 import {usePalette} from '../theme/PaletteProvider';
 import {AppText} from './AppText';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+
+const CHECK_MARK_SIZE = 16;
 
 interface Props {
   label: string;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
-  /** Shown in place of the check mark, so that selecting does not change the width. */
-  unselectedIcon?: IconName;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,12 +23,10 @@ export const ChoiceChip = ({
   role,
   isSelected,
   onPress,
-  unselectedIcon,
   accessibilityLabel = label,
   style,
 }: Props) => {
   const {primary, primaryOutline, onPrimary} = usePalette();
-  const icon = isSelected ? 'check' : unselectedIcon;
   return (
     <Touchable
       role={role}
@@ -37,15 +35,12 @@ export const ChoiceChip = ({
       onPress={() => onPress()}
       style={[
         styles.chip,
+        isSelected && styles.selectedChip,
         isSelected && {backgroundColor: primary, borderColor: primaryOutline},
         style,
       ]}>
-      {icon && (
-        <Icon
-          name={icon}
-          size={18}
-          color={isSelected ? onPrimary : colors.mutedIcon}
-        />
+      {isSelected && (
+        <Icon name="check" size={CHECK_MARK_SIZE} color={onPrimary} />
       )}
       <AppText
         variant="bodyMedium"
@@ -65,12 +60,14 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md + (CHECK_MARK_SIZE + spacing.xs) / 2,
     paddingVertical: spacing.sm,
     borderRadius: TOUCH_TARGET_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.white,
   },
+  // The check mark replaces padding, so that chips never move under the thumb.
+  selectedChip: {paddingHorizontal: spacing.md},
   label: {flexShrink: 1},
 });

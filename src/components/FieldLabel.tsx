@@ -10,6 +10,7 @@ interface Props {
   isRequired?: boolean;
   /** A limit or a count, such as "6/140". */
   hint?: string;
+  isPastLimit?: boolean;
   action?: ReactNode;
 }
 
@@ -17,6 +18,7 @@ export const FieldLabel = ({
   label,
   isRequired = false,
   hint,
+  isPastLimit = false,
   action,
 }: Props) => (
   <View style={styles.row}>
@@ -31,7 +33,13 @@ export const FieldLabel = ({
         </AppText>
       )}
     </AppText>
-    {hint ? <AppText variant="secondary">{hint}</AppText> : null}
+    {hint ? (
+      <AppText
+        variant="secondary"
+        color={isPastLimit ? colors.error : undefined}>
+        {hint}
+      </AppText>
+    ) : null}
     {action}
   </View>
 );

@@ -1,10 +1,20 @@
 import {type ReactNode, type Ref, useState} from 'react';
-import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import {colors} from '../theme/colors';
 import {fonts, typography} from '../theme/fonts';
 import {radius, spacing, TOUCH_TARGET_SIZE} from '../theme/metrics';
 import {usePalette} from '../theme/PaletteProvider';
+
+// The numeric keypads of iOS have no minus sign.
+export const SIGNED_NUMBER_KEYBOARD =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 
 import {colors} from '../theme/colors';
@@ -6,6 +6,7 @@ import {radius, spacing} from '../theme/metrics';
 import {PanelHeader} from './PanelHeader';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   title?: string;
   /** Shown at the end of the title's line. */
   action?: ReactNode;

@@ -1,63 +1,86 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type ListRenderItem,
-} from '@shopify/flash-list';
-import {type ReactNode, useCallback} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../theme/metrics';
+import {radius, spacing} from '../theme/metrics';
 import {BottomInset} from './BottomInset';
+import {PanelSegment} from './PanelSegment';
 
 // By default FlashList keeps the first visible row in place, which would scroll
 // a row that is inserted at the top out of view.
 const POSITION_MAINTENANCE = {disabled: true};
 
-interface Props<Item> extends Pick<
-  FlashListProps<Item>,
-  'data' | 'getItemType' | 'refreshing' | 'onRefresh' | 'testID'
-> {
-  keyExtractor: (item: Item) => string;
-  renderItem: ListRenderItem<Item>;
+export interface ListSection<Item> {
+  title?: string;
+  items: Item[];
+}
+
+const createRows = <Item,>({title, items}: ListSection<Item>) =>
+  items.map((item, index) => ({
+    item,
+    title,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+
+interface Props<Item> {
+  /** Each section that has items is one panel. */
+  sections: ListSection<Item>[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
   /** A `Band`, which scrolls with the content. */
-  band?: ReactNode;
+  band: ReactNode;
   /** Spaced like the children of `ScreenScroll`. */
   header?: ReactNode;
-  /** Shown while `data` is empty. */
+  /** Shown while no section has items. */
   emptyState?: ReactNode;
   footer?: ReactNode;
+  isRefreshing?: boolean;
+  onRefresh?: () => void;
 }
 
 /** The virtualized body of a `ScreenLayout`. */
 export const ScreenList = <Item,>({
-  renderItem,
+  sections,
+  getKey,
+  renderRow,
   band,
   header,
   emptyState,
   footer,
-  ...listProps
+  isRefreshing,
+  onRefresh,
 }: Props<Item>) => {
-  const renderPaddedItem = useCallback<ListRenderItem<Item>>(
-    itemInfo => <View style={styles.item}>{renderItem(itemInfo)}</View>,
-    [renderItem],
-  );
+  const rows = useMemo(() => sections.flatMap(createRows), [sections]);
 
   return (
     <FlashList
-      {...listProps}
-      renderItem={renderPaddedItem}
+      data={rows}
+      keyExtractor={row => getKey(row.item)}
+      renderItem={({item: {item, ...segmentProps}}) => (
+        <View style={[styles.inset, segmentProps.isLast && styles.sectionEnd]}>
+          <PanelSegment {...segmentProps}>{renderRow(item)}</PanelSegment>
+        </View>
+      )}
       maintainVisibleContentPosition={POSITION_MAINTENANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      progressViewOffset={radius.header}
       ListHeaderComponent={
         <>
           {band}
-          {header ? <View style={styles.header}>{header}</View> : null}
+          {header ? (
+            <View style={[styles.inset, styles.header, styles.sectionEnd]}>
+              {header}
+            </View>
+          ) : null}
         </>
       }
-      ListEmptyComponent={<View style={styles.item}>{emptyState}</View>}
+      ListEmptyComponent={<View style={styles.inset}>{emptyState}</View>}
       ListFooterComponent={
-        <View style={styles.item}>
+        <View style={styles.inset}>
           {footer}
           <BottomInset />
         </View>
@@ -67,10 +90,7 @@ export const ScreenList = <Item,>({
 };
 
 const styles = StyleSheet.create({
-  item: {paddingHorizontal: spacing.md},
-  header: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md,
-  },
+  inset: {paddingHorizontal: spacing.md},
+  header: {gap: spacing.md},
+  sectionEnd: {paddingBottom: spacing.md},
 });

@@ -29,7 +29,11 @@ export const TextField = ({
   const message = error ?? lengthStatus?.error;
   return (
     <View style={styles.field}>
-      <FieldLabel label={label} hint={lengthStatus?.hint} />
+      <FieldLabel
+        label={label}
+        hint={lengthStatus?.hint}
+        isPastLimit={Boolean(lengthStatus?.error)}
+      />
       <Input aria-label={label} isInvalid={Boolean(message)} {...inputProps} />
       <InlineError message={message} />
     </View>

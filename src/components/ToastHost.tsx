@@ -5,6 +5,7 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 
+import {getErrorMessage} from '../services/errorMessages';
 import {statusColors, type StatusTone} from '../theme/colors';
 import {BOTTOM_BAR_HEIGHT, radius, spacing} from '../theme/metrics';
 import {Banner} from './Banner';
@@ -18,6 +19,9 @@ export const showToast = (tone: StatusTone, message: string) => {
   Toast.show({type: 'banner', text1: message, props: {tone}, visibilityTime});
   AccessibilityInfo.announceForAccessibility(message);
 };
+
+export const showErrorToast = (error: unknown) =>
+  showToast('error', getErrorMessage(error));
 
 const toastConfig: ToastConfig = {
   banner: ({

@@ -103,3 +103,6 @@ export const validateCardValues = (fields: FieldDef[], values: CardValues) => {
   }
   return messages;
 };
+
+export const countAnswers = (fields: FieldDef[], values: CardValues) =>
+  fields.filter(field => isAnswered(values[field.id])).length;

@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import sortBy from 'lodash/sortBy';
 
 import type {WorkspaceRecord} from './workspaceRecord';
@@ -60,3 +61,16 @@ export const getActiveFields = (fields: FieldDef[]) =>
     fields.filter(field => !field.archived),
     field => field.order,
   );
+
+/** Returns the active fields of `template` that `latestTemplate` has not archived. */
+export const getEditableFields = (
+  template: FieldTemplate,
+  latestTemplate: FieldTemplate = template,
+) => {
+  const archivedFields = latestTemplate.fields.filter(field => field.archived);
+  return differenceBy(
+    getActiveFields(template.fields),
+    archivedFields,
+    field => field.id,
+  );
+};

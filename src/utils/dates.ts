@@ -52,3 +52,6 @@ export const formatDayAndTime = (timestamp: number) => {
   }
   return `${isYesterday(timestamp) ? 'yesterday' : formatDay(timestamp)} at ${time}`;
 };
+
+export const formatTimeWithSeconds = (timestamp: number) =>
+  format(timestamp, 'h:mm:ss a');
