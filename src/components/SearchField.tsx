@@ -24,7 +24,6 @@ export const SearchField = ({
 }: Props) => (
   <View style={styles.row}>
     <View style={styles.input}>
-      {' '}
       <Input
         role="searchbox"
         aria-label={placeholder}
@@ -53,6 +52,7 @@ export const SearchField = ({
 );
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
-  input: {flex: 1},
+  // On a narrow screen the filter moves below the input.
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  input: {flexGrow: 1, flexBasis: 216},
 });

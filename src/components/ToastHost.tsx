@@ -36,17 +36,20 @@ const toastConfig: ToastConfig = {
     ),
 };
 
-/** Shows toasts above the bottom bar, where they cover neither it nor the header. */
+/** Shows toasts above the bottom bar. A tap passes through them. */
 export const ToastHost = () => (
-  <Toast
-    config={toastConfig}
-    type="banner"
-    position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_BAR_HEIGHT + spacing.md}
-  />
+  <View style={[StyleSheet.absoluteFill, styles.host]}>
+    <Toast
+      config={toastConfig}
+      type="banner"
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_BAR_HEIGHT + spacing.md}
+    />
+  </View>
 );
 
 const styles = StyleSheet.create({
+  host: {pointerEvents: 'none'},
   toast: {
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,

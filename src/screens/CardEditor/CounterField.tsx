@@ -37,15 +37,15 @@ export const CounterField = ({
         aria-label={field.label}
         value={String(answer ?? '')}
         onChangeText={text => onChange(parseCounterText(text))}
-        placeholder="—"
-        placeholderTextColor={colors.mutedIcon}
+        placeholder="Blank"
+        placeholderTextColor={colors.secondaryText}
         keyboardType={
           getCounterRange(field).min < 0 ? SIGNED_NUMBER_KEYBOARD : 'number-pad'
         }
         returnKeyType="done"
         maxLength={TEXT_MAX_LENGTH}
         selectTextOnFocus
-        style={styles.input}
+        style={[styles.input, answer === undefined && styles.blankInput]}
       />
       <Touchable
         aria-label={`Increase ${field.label}`}
@@ -80,5 +80,9 @@ const styles = StyleSheet.create({
     includeFontPadding: false,
     textAlign: 'center',
     color: colors.text,
+  },
+  blankInput: {
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
   },
 });

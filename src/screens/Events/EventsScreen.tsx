@@ -19,6 +19,7 @@ import {
 } from '../../store/directory/directory.thunks';
 import {selectFollowedEventKeys} from '../../store/followedEvents/followedEvents.selectors';
 import {selectDrafts} from '../../store/scoutCards/scoutCards.selectors';
+import {selectIsDownloadingDirectory} from '../../store/syncStatus/syncStatus.selectors';
 import {selectScoutTeam} from '../../store/workspace/workspace.selectors';
 import {getTodayDate} from '../../utils/dates';
 import {filterByQuery} from '../../utils/search';
@@ -38,6 +39,7 @@ export const EventsScreen = () => {
   const status = useAppSelector(selectDirectoryStatus);
   const followedEventKeys = useAppSelector(selectFollowedEventKeys);
   const drafts = useAppSelector(selectDrafts);
+  const isSyncDownloading = useAppSelector(selectIsDownloadingDirectory);
   const [query, setQuery] = useState('');
   const [selectedSeason, setSelectedSeason] = useState<number | null>(null);
 
@@ -107,7 +109,11 @@ export const EventsScreen = () => {
             />
           ) : (
             <NoEventsState
-              isDownloading={seasonDownload.isDownloading || reload.isRunning}
+              isDownloading={
+                isSyncDownloading ||
+                seasonDownload.isDownloading ||
+                reload.isRunning
+              }
               onDownload={reload.run}
             />
           )

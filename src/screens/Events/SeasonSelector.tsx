@@ -8,7 +8,7 @@ import {ChoiceChip} from '../../components/ChoiceChip';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {colors} from '../../theme/colors';
-import {radius, spacing} from '../../theme/metrics';
+import {radius, spacing, TOUCH_TARGET_SIZE} from '../../theme/metrics';
 
 interface Props {
   season: number;
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     borderRadius: radius.pill,
