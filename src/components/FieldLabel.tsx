@@ -12,6 +12,8 @@ interface Props {
   hint?: string;
   isPastLimit?: boolean;
   action?: ReactNode;
+  /** Keeps the action's space, so that showing it moves nothing under the thumb. */
+  isActionHidden?: boolean;
 }
 
 export const FieldLabel = ({
@@ -20,6 +22,7 @@ export const FieldLabel = ({
   hint,
   isPastLimit = false,
   action,
+  isActionHidden = false,
 }: Props) => (
   <View style={styles.row}>
     <AppText
@@ -33,18 +36,35 @@ export const FieldLabel = ({
         </AppText>
       )}
     </AppText>
-    {hint ? (
-      <AppText
-        variant="secondary"
-        color={isPastLimit ? colors.error : undefined}>
-        {hint}
-      </AppText>
-    ) : null}
-    {action}
+    <View style={[styles.details, isActionHidden && styles.reversedDetails]}>
+      {hint ? (
+        <AppText
+          variant="secondary"
+          color={isPastLimit ? colors.error : undefined}>
+          {hint}
+        </AppText>
+      ) : null}
+      {action ? (
+        <View
+          aria-hidden={isActionHidden}
+          style={isActionHidden && styles.hiddenAction}>
+          {action}
+        </View>
+      ) : null}
+    </View>
   </View>
 );
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  label: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  label: {flexGrow: 1, maxWidth: '100%'},
+  details: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  reversedDetails: {flexDirection: 'row-reverse'},
+  hiddenAction: {opacity: 0},
 });

@@ -26,7 +26,7 @@ export const ListRow = ({
   title,
   titleColor,
   subtitle,
-  subtitleLineCount = 2,
+  subtitleLineCount = 3,
   leading,
   trailing,
   action,
@@ -38,7 +38,7 @@ export const ListRow = ({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="label" color={titleColor} numberOfLines={3}>
+        <AppText variant="label" color={titleColor}>
           {title}
         </AppText>
         {subtitle ? (

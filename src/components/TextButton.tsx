@@ -11,6 +11,7 @@ interface Props {
   onPress: () => void;
   icon?: IconName;
   color?: string;
+  disabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -20,6 +21,7 @@ export const TextButton = ({
   onPress,
   icon,
   color,
+  disabled,
   accessibilityLabel = label,
 }: Props) => {
   const {primaryText} = usePalette();
@@ -27,6 +29,7 @@ export const TextButton = ({
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      disabled={disabled}
       onPress={() => onPress()}
       style={styles.button}>
       {icon && <Icon name={icon} size={18} color={contentColor} />}

@@ -61,7 +61,7 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
 
 const CODE_MESSAGES: Partial<Record<ServiceErrorCode, string>> = {
   'already-exists': 'The server already has this.',
-  'failed-precondition': "The server can't accept this right now.",
+  'failed-precondition': "The server didn't accept this.",
   'invalid-argument': "The server didn't accept what was entered.",
   'not-found': 'The server no longer has this.',
   'out-of-range': 'A value is outside the range that the server accepts.',

@@ -83,14 +83,14 @@ export const AnswerPanel = memo(
           label={field.label}
           isRequired={field.required}
           {...getHintProps(field, answer)}
+          isActionHidden={!isAnswered(answer)}
           action={
-            isAnswered(answer) && (
-              <TextButton
-                label="Clear"
-                accessibilityLabel={`Clear ${field.label}`}
-                onPress={() => selectAnswer(undefined)}
-              />
-            )
+            <TextButton
+              disabled={!isAnswered(answer)}
+              label="Clear"
+              accessibilityLabel={`Clear ${field.label}`}
+              onPress={() => selectAnswer(undefined)}
+            />
           }
         />
         <InputComponent

@@ -20,6 +20,8 @@ const LINK_BUTTONS: Record<SocialLinkKind, {icon: IconName; label: string}> = {
   other: {icon: 'link-variant', label: 'Other link'},
 };
 
+const LARGE_NAME_MAX_LENGTH = 28;
+
 interface Props {
   team: DirectoryTeam;
 }
@@ -31,7 +33,9 @@ export const TeamBand = ({team}: Props) => {
 
   return (
     <Band>
-      <AppText variant="figure" color={onPrimary}>
+      <AppText
+        variant={team.name.length > LARGE_NAME_MAX_LENGTH ? 'title' : 'figure'}
+        color={onPrimary}>
         {team.name}
       </AppText>
       {location ? <AppText color={onPrimary}>{location}</AppText> : null}
