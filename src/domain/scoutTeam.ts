@@ -48,6 +48,8 @@ export interface Enrollment {
   membership: Membership;
 }
 
+export const FORMER_MEMBER_NAME = 'Former member';
+
 export const MEMBER_LIMIT = 200;
 export const TEAM_NAME_MIN_LENGTH = 3;
 export const TEAM_NAME_MAX_LENGTH = 40;
