@@ -1,1 +1,115 @@
-export const ProfileScreen = () => null;
+import {useState} from 'react';
+
+import {BottomBar} from '../../components/BottomBar';
+import {Button} from '../../components/Button';
+import {ListPanel} from '../../components/ListPanel';
+import {ScreenScroll} from '../../components/ScreenScroll';
+import {useAppSelector} from '../../hooks/storeHooks';
+import {
+  selectAuthUser,
+  selectProfile,
+} from '../../store/session/session.selectors';
+import {
+  selectIsAdmin,
+  selectScoutTeam,
+} from '../../store/workspace/workspace.selectors';
+import type {ScreenProps} from '../../types/navigation';
+import {joinDetails} from '../../utils/text';
+import {DirectoryCredit} from '../shared/DirectoryCredit';
+import {SignedInLayout} from '../shared/SignedInLayout';
+import {DeleteAccountDialog} from './DeleteAccountDialog';
+import {DisplayNameDialog} from './DisplayNameDialog';
+import {LeaveTeamDialog} from './LeaveTeamDialog';
+import {ProfileBand} from './ProfileBand';
+import {ProfileRow} from './ProfileRow';
+import {SignOutDialog} from './SignOutDialog';
+
+type DialogName = 'displayName' | 'signOut' | 'leaveTeam' | 'deleteAccount';
+
+export const ProfileScreen = ({navigation}: ScreenProps<'Profile'>) => {
+  const authUser = useAppSelector(selectAuthUser);
+  const profile = useAppSelector(selectProfile);
+  const scoutTeam = useAppSelector(selectScoutTeam);
+  const isAdmin = useAppSelector(selectIsAdmin);
+  const [openDialog, setOpenDialog] = useState<DialogName | null>(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  // Empty until the user first creates or joins a workspace.
+  const displayName = profile?.displayName ?? '';
+  const teamName = scoutTeam?.name ?? 'your team';
+
+  return (
+    <SignedInLayout
+      title="Profile"
+      subtitle={joinDetails(scoutTeam?.name, scoutTeam?.teamNumber)}>
+      <ScreenScroll band={<ProfileBand displayName={displayName} />}>
+        {isAdmin && (
+          <ListPanel title="Manage your team">
+            <ProfileRow
+              icon="account-group-outline"
+              title="Team settings"
+              subtitle="Invite code, colours and members"
+              onPress={() => navigation.navigate('TeamSettings')}
+            />
+            <ProfileRow
+              icon="format-list-checks"
+              title="Field builder"
+              subtitle="What your scout cards ask"
+              onPress={() => navigation.navigate('FieldBuilder')}
+            />
+          </ListPanel>
+        )}
+        <ListPanel title="Account">
+          {displayName !== '' && (
+            <ProfileRow
+              icon="pencil-outline"
+              title="Display name"
+              subtitle={displayName}
+              onPress={() => setOpenDialog('displayName')}
+            />
+          )}
+          <ProfileRow
+            icon="email-outline"
+            title="E-mail"
+            subtitle={authUser?.email}
+          />
+        </ListPanel>
+        <ListPanel>
+          {profile?.scoutTeamId && (
+            <ProfileRow
+              isDestructive
+              icon="exit-run"
+              title="Leave team"
+              onPress={() => setOpenDialog('leaveTeam')}
+            />
+          )}
+          <ProfileRow
+            isDestructive
+            icon="trash-can-outline"
+            title="Delete account"
+            onPress={() => setOpenDialog('deleteAccount')}
+          />
+        </ListPanel>
+        <DirectoryCredit />
+      </ScreenScroll>
+      <BottomBar>
+        <Button
+          label="Sign out"
+          icon="logout"
+          variant="tonal"
+          onPress={() => setOpenDialog('signOut')}
+        />
+      </BottomBar>
+      {openDialog === 'displayName' && (
+        <DisplayNameDialog currentName={displayName} onClose={closeDialog} />
+      )}
+      {openDialog === 'signOut' && <SignOutDialog onClose={closeDialog} />}
+      {openDialog === 'leaveTeam' && (
+        <LeaveTeamDialog teamName={teamName} onClose={closeDialog} />
+      )}
+      {openDialog === 'deleteAccount' && (
+        <DeleteAccountDialog teamName={teamName} onClose={closeDialog} />
+      )}
+    </SignedInLayout>
+  );
+};

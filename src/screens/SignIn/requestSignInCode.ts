@@ -1,0 +1,16 @@
+import {hasFailureReason} from '../../services/serviceError';
+import type {AppThunk} from '../../store/appThunk';
+import {sendRequest} from '../../store/session/sendRequest';
+
+/** Resolves once a code is on its way to `email`, from this request or a recent one. */
+export const requestSignInCode =
+  (email: string): AppThunk =>
+  async dispatch => {
+    try {
+      await dispatch(sendRequest(({auth}) => auth.requestSignInCode({email})));
+    } catch (error) {
+      if (!hasFailureReason(error, 'signInResendInterval')) {
+        throw error;
+      }
+    }
+  };

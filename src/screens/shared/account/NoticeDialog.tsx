@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppDialog} from '../../../components/AppDialog';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {colors} from '../../../theme/colors';
+import {spacing} from '../../../theme/metrics';
+
+interface Props {
+  title: string;
+  message: string;
+  onClose: () => void;
+  /** Buttons, stacked above Close. */
+  children?: ReactNode;
+}
+
+export const NoticeDialog = ({title, message, onClose, children}: Props) => (
+  <AppDialog title={title} onDismiss={onClose}>
+    <AppText color={colors.secondaryText}>{message}</AppText>
+    <View style={styles.buttons}>
+      {children}
+      <Button label="Close" variant="outlined" onPress={onClose} />
+    </View>
+  </AppDialog>
+);
+
+const styles = StyleSheet.create({
+  buttons: {gap: spacing.sm},
+});
