@@ -82,7 +82,7 @@ export const Button = ({
       onPress={() => !isLoading && onPress()}
       style={[styles.button, {borderColor: outline}, style]}
       contentStyle={styles.content}
-      labelStyle={styles.label}>
+      labelStyle={[styles.label, (icon || isLoading) && styles.labelAfterIcon]}>
       {label}
     </PaperButton>
   );
@@ -94,6 +94,8 @@ const styles = StyleSheet.create({
   label: {
     ...typography.label,
     flexShrink: 1,
-    marginHorizontal: spacing.lg + spacing.xs,
+    marginHorizontal: spacing.lg,
   },
+  // Paper pulls the icon 16 points into the label's margin.
+  labelAfterIcon: {marginLeft: spacing.xl},
 });

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  label: {flexGrow: 1, maxWidth: '100%'},
+  label: {flexGrow: 1, minWidth: 0, maxWidth: '100%'},
   details: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   reversedDetails: {flexDirection: 'row-reverse'},
   hiddenAction: {opacity: 0},
