@@ -4,7 +4,7 @@ import {defineConfig} from '@playwright/test';
 
 import {STACK_DIRECTORY} from './dev/paths';
 import {LOOPBACK_HOST, PORTS} from './dev/ports';
-import {getLaunchOptions} from './test/e2e/support/chromium';
+import {getLaunchOptions, VIEWPORT} from './test/e2e/support/chromium';
 
 // The address of a running `npm run dev`, to test instead of a production export.
 const runningPreviewUrl = process.env.PREVIEW_URL;
@@ -22,7 +22,7 @@ export default defineConfig({
   expect: {timeout: 15_000},
   use: {
     baseURL,
-    viewport: {width: 390, height: 844},
+    viewport: VIEWPORT,
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 30_000,

@@ -17,7 +17,7 @@ import {CURRENT_EVENT, SEASON} from '../season/events';
 // Every file has this size, and fits in one chunk.
 const IMAGE_SIZE = {width: 800, height: 600};
 
-const PHOTOS = [
+export const SEED_PHOTOS = [
   {teamNumber: 254, fileName: 'arm-blue.jpg', caption: 'Arm at full reach'},
   {teamNumber: 254, fileName: 'intake-blue.jpg', caption: 'Ground intake'},
   {teamNumber: 618, fileName: 'shooter-red.jpg', caption: 'Turret shooter'},
@@ -37,8 +37,12 @@ const writeChunk = async (photo: PhotoReference, fileName: string) => {
   await collections.photoChunks.doc(getChunkId(photo, 0)).set(chunk);
 };
 
-export const seedPhotos = async ({scoutTeamId}: Workspace, author: Member) => {
-  for (const {fileName, ...details} of PHOTOS) {
+export const seedPhotos = async (
+  {scoutTeamId}: Workspace,
+  author: Member,
+  photos = SEED_PHOTOS,
+) => {
+  for (const {fileName, ...details} of photos) {
     const photo = {
       id: faker.string.uuid(),
       scoutTeamId,

@@ -2,6 +2,7 @@ import type {BrowserContext} from '@playwright/test';
 
 import {SETTING_KEYS} from '../../../dev/browser/settingKeys';
 import {PORTS} from '../../../dev/ports';
+import type {Account} from '../../../dev/testAccounts';
 
 const EMULATOR_URL_PATTERN = new RegExp(
   `:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/`,
@@ -9,6 +10,19 @@ const EMULATOR_URL_PATTERN = new RegExp(
 const METRO_SOCKET_PATTERN = /\/(hot|message)\b/;
 
 export type Client = Awaited<ReturnType<typeof startClient>>;
+
+/** Makes the preview at `origin` start signed in as `account`. */
+export const createStorageState = (origin: string, account: Account) => ({
+  cookies: [],
+  origins: [
+    {
+      origin,
+      localStorage: [
+        {name: SETTING_KEYS.initialAccount, value: JSON.stringify(account)},
+      ],
+    },
+  ],
+});
 
 /** Starts the app in `context`, which holds one device's storage. */
 export const startClient = async (context: BrowserContext) => {

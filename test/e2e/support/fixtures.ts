@@ -8,10 +8,9 @@ import {
   type Member,
   type Workspace,
 } from '../../../dev/backend/workspaces';
-import {SETTING_KEYS} from '../../../dev/browser/settingKeys';
 import {ROOT_DIRECTORY} from '../../../dev/paths';
 import type {Account} from '../../../dev/testAccounts';
-import {type Client, startClient} from './client';
+import {type Client, createStorageState, startClient} from './client';
 
 export {expect} from '@playwright/test';
 
@@ -28,18 +27,6 @@ interface Fixtures {
   /** Opens the app on a new device. Without `account`, it is signed out. */
   openClient: (account?: Account) => Promise<Client>;
 }
-
-const createStorageState = (origin: string, account: Account) => ({
-  cookies: [],
-  origins: [
-    {
-      origin,
-      localStorage: [
-        {name: SETTING_KEYS.initialAccount, value: JSON.stringify(account)},
-      ],
-    },
-  ],
-});
 
 export const test = baseTest.extend<Fixtures>({
   workspace: async ({}, provide) => provide(await createWorkspace()),
