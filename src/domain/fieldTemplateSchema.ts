@@ -1,4 +1,4 @@
-import {array, mixed, object, type ObjectSchema, ValidationError} from 'yup';
+import {array, mixed, object, type ObjectSchema} from 'yup';
 
 import {
   FIELD_TYPES,
@@ -37,119 +37,118 @@ export const TEMPLATE_MESSAGES = {
 export const getUniquenessKey = (text: string) =>
   text.trim().normalize().toLowerCase();
 
+/** Ignores blank keys, which have their own message. */
 const findDuplicateIndex = (keys: string[]) =>
-  keys.findIndex((key, index) => keys.indexOf(key) < index);
+  keys.findIndex((key, index) => key !== '' && keys.indexOf(key) < index);
 
-/** A broken constraint; `path` is relative to the value under validation. */
-interface Violation {
-  path: string;
-  message: string;
-}
+const hasDuplicates = (keys: string[]) => findDuplicateIndex(keys) >= 0;
 
-const findFieldViolation = (field: FieldDef): Violation | null => {
-  const {options, optionIds} = field;
-  const {min, max} = getCounterRange(field);
-  if (min > max) {
-    return {
-      path: 'min',
-      message: `The minimum can't be above the maximum, ${max}.`,
-    };
-  }
-  if (!isChoiceType(field.type) && options.length > 0) {
-    return {path: 'options', message: `must be empty for type ${field.type}`};
-  }
-  if (
-    isChoiceType(field.type) &&
-    (options.length < OPTION_COUNT_RANGE.min ||
-      options.length > OPTION_COUNT_RANGE.max)
-  ) {
-    return {path: 'options', message: TEMPLATE_MESSAGES.optionCount};
-  }
-  const duplicateIndex = findDuplicateIndex(options.map(getUniquenessKey));
-  if (duplicateIndex >= 0) {
-    return {
-      path: `options[${duplicateIndex}]`,
-      message: TEMPLATE_MESSAGES.duplicateOption,
-    };
-  }
-  if (
-    optionIds.length !== options.length ||
-    findDuplicateIndex(optionIds) >= 0
-  ) {
-    return {path: 'optionIds', message: 'must hold one unique id per option'};
-  }
-  return null;
-};
-
-const findTemplateViolation = ({
-  fields,
-}: TemplateSubmission): Violation | null => {
-  const activeFields = getActiveFields(fields);
-  if (activeFields.length === 0) {
-    return {path: 'fields', message: TEMPLATE_MESSAGES.noActiveField};
-  }
-  if (activeFields.length > ACTIVE_FIELD_LIMIT) {
-    return {path: 'fields', message: TEMPLATE_MESSAGES.activeFieldLimit};
-  }
-  if (findDuplicateIndex(fields.map(field => field.id)) >= 0) {
-    return {path: 'fields', message: 'must have unique ids'};
-  }
-  const labelKeys = activeFields.map(field => getUniquenessKey(field.label));
-  if (findDuplicateIndex(labelKeys) >= 0) {
-    return {path: 'fields', message: TEMPLATE_MESSAGES.duplicateLabel};
-  }
-  return null;
-};
-
-/**
- * Adds a constraint that spans several keys. Yup runs an object's tests even
- * when its keys are invalid, so `findViolation` is skipped in that case.
- */
-const addConstraint = <Value extends object>(
-  schema: ObjectSchema<Value>,
-  findViolation: (value: Value) => Violation | null,
-) =>
-  schema.test((value, {path}) => {
-    const violation =
-      schema.isValidSync(value) && findViolation(value as Value);
-    if (!violation) {
-      return true;
-    }
-    const violationPath = path ? `${path}.${violation.path}` : violation.path;
-    return new ValidationError(violation.message, value, violationPath);
-  });
+// Each constraint of a field is a test on one key, so that a form gets the
+// messages of all its inputs at once.
 
 const counterBoundSchema = createIntegerSchema(
   -COUNTER_BOUND_LIMIT,
   COUNTER_BOUND_LIMIT,
 ).nullable();
 
-export const fieldSchema = addConstraint<FieldDef>(
-  object({
-    id: idSchema,
-    label: createTextSchema(LABEL_MAX_LENGTH).required('Enter a label.'),
-    type: mixed<FieldType>().oneOf(FIELD_TYPES).required(),
-    options: array(
-      createTextSchema(OPTION_MAX_LENGTH).required(
-        'Enter the option, or remove it.',
-      ),
-    ).required(),
-    optionIds: array(idSchema).required(),
-    required: booleanSchema,
-    min: counterBoundSchema,
-    max: counterBoundSchema,
-    order: createIntegerSchema(0, TOTAL_FIELD_LIMIT),
-    archived: booleanSchema,
+const minSchema = counterBoundSchema.when('max', ([max]: unknown[], schema) =>
+  schema.test((min, {createError}) => {
+    if (
+      !counterBoundSchema.isValidSync(min) ||
+      !counterBoundSchema.isValidSync(max)
+    ) {
+      return true;
+    }
+    const range = getCounterRange({min, max});
+    const message = `The minimum can't be above the maximum, ${range.max}.`;
+    return range.min <= range.max || createError({message});
   }),
-  findFieldViolation,
 );
 
-export const templateSubmissionSchema = addConstraint<TemplateSubmission>(
+const optionsSchema = array(
+  createTextSchema(OPTION_MAX_LENGTH).required(
+    'Enter the option, or remove it.',
+  ),
+)
+  .required()
+  .when('type', {
+    is: isChoiceType,
+    then: schema =>
+      schema
+        .min(OPTION_COUNT_RANGE.min, TEMPLATE_MESSAGES.optionCount)
+        .max(OPTION_COUNT_RANGE.max, TEMPLATE_MESSAGES.optionCount),
+    otherwise: schema =>
+      schema.max(0, 'must be empty unless type is single or multi'),
+  })
+  // Yup runs an array's tests before it has validated the elements.
+  .test((options: unknown[], {path, createError}) => {
+    const duplicateIndex = findDuplicateIndex(
+      options.map(option =>
+        typeof option === 'string' ? getUniquenessKey(option) : '',
+      ),
+    );
+    return (
+      duplicateIndex < 0 ||
+      createError({
+        path: `${path}[${duplicateIndex}]`,
+        message: TEMPLATE_MESSAGES.duplicateOption,
+      })
+    );
+  });
+
+const optionIdsSchema = array(idSchema)
+  .required()
+  .when('options', ([options]: unknown[], schema) =>
+    schema.test(
+      'parallel',
+      'must hold one unique id per option',
+      optionIds =>
+        !Array.isArray(options) ||
+        (optionIds.length === options.length && !hasDuplicates(optionIds)),
+    ),
+  );
+
+export const fieldSchema: ObjectSchema<FieldDef> = object({
+  id: idSchema,
+  label: createTextSchema(LABEL_MAX_LENGTH).required('Enter a label.'),
+  type: mixed<FieldType>().oneOf(FIELD_TYPES).required(),
+  options: optionsSchema,
+  optionIds: optionIdsSchema,
+  required: booleanSchema,
+  min: minSchema,
+  max: counterBoundSchema,
+  order: createIntegerSchema(0, TOTAL_FIELD_LIMIT),
+  archived: booleanSchema,
+});
+
+/** Returns the message of a broken constraint that spans several fields. */
+const findTemplateViolation = (fields: FieldDef[]) => {
+  const activeFields = getActiveFields(fields);
+  if (activeFields.length === 0) {
+    return TEMPLATE_MESSAGES.noActiveField;
+  }
+  if (activeFields.length > ACTIVE_FIELD_LIMIT) {
+    return TEMPLATE_MESSAGES.activeFieldLimit;
+  }
+  if (hasDuplicates(fields.map(field => field.id))) {
+    return 'must have unique ids';
+  }
+  if (hasDuplicates(activeFields.map(field => getUniquenessKey(field.label)))) {
+    return TEMPLATE_MESSAGES.duplicateLabel;
+  }
+  return null;
+};
+
+const fieldListSchema = array(fieldSchema)
+  .max(TOTAL_FIELD_LIMIT, TEMPLATE_MESSAGES.totalFieldLimit)
+  .required();
+
+export const templateSubmissionSchema: ObjectSchema<TemplateSubmission> =
   object({
     ...workspaceRecordShape,
-    fields: array(fieldSchema)
-      .max(TOTAL_FIELD_LIMIT, TEMPLATE_MESSAGES.totalFieldLimit)
-      .required(),
-  }),
-  findTemplateViolation,
-);
+    fields: fieldListSchema.test((fields, {createError}) => {
+      const message =
+        fieldListSchema.isValidSync(fields) && findTemplateViolation(fields);
+      return !message || createError({message});
+    }),
+  });
