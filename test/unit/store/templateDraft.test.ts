@@ -1,0 +1,194 @@
+import {
+  archiveField,
+  moveField,
+  removeField,
+  upsertField,
+} from '../../../src/domain/templateEdits';
+import {selectLatestTemplate} from '../../../src/store/fieldTemplates/fieldTemplates.selectors';
+import {
+  selectDraftFields,
+  selectHasTemplateChanges,
+  selectPublishPhase,
+  selectTemplateDraft,
+} from '../../../src/store/fieldTemplates/templateDraft.selectors';
+import {
+  discardTemplateDraft,
+  editTemplateDraft,
+  publishTemplateDraft,
+} from '../../../src/store/fieldTemplates/templateDraft.thunks';
+import {delayResponse, dropResponse} from '../../fakes/fakeNetwork';
+import {ADMIN, createField} from '../../fakes/records';
+import {advanceTime, installFakeClock} from '../support/clock';
+import {type FakeClient, startOfflineClient} from '../support/fakeClient';
+
+installFakeClock();
+
+let client: FakeClient;
+
+beforeEach(async () => {
+  client = await startOfflineClient({account: ADMIN});
+});
+
+const editDraft = applyEdit => client.dispatch(editTemplateDraft(applyEdit));
+const addField = (label: string) =>
+  editDraft(fields => upsertField(fields, createField({id: label, label})));
+const publishDraft = () => client.dispatch(publishTemplateDraft());
+const getLabels = (fields = client.select(selectDraftFields)) =>
+  fields.map(field => field.label);
+
+describe('editTemplateDraft', () => {
+  it('keeps an edit across a restart', async () => {
+    await addField('Cycles');
+
+    client = await client.restart();
+
+    expect(getLabels()).toEqual(['Auto points', 'Cycles']);
+  });
+
+  it('rejects and restores the draft when the write fails', async () => {
+    await addField('Cycles');
+    client.storage.failWrites();
+
+    await expect(addField('Weight')).rejects.toMatchObject({
+      reason: 'storageWriteFailed',
+    });
+    expect(getLabels()).toEqual(['Auto points', 'Cycles']);
+  });
+
+  it('leaves no draft when an edit is undone', async () => {
+    await addField('Cycles');
+    await editDraft(fields => moveField(fields, 'Cycles', 0));
+    await editDraft(fields => removeField(fields, 'Cycles'));
+
+    expect(client.select(selectTemplateDraft)).toBeNull();
+  });
+
+  it('deletes neither a published nor a queued field', async () => {
+    await addField('Cycles');
+    await publishDraft();
+
+    await editDraft(() => []);
+
+    expect(getLabels()).toEqual(['Auto points', 'Cycles']);
+  });
+
+  it('includes a field that another admin publishes afterwards', async () => {
+    await addField('Cycles');
+    client.server.publishTemplate([
+      createField({id: 'points'}),
+      createField({label: 'Weight'}),
+    ]);
+
+    await client.setOnline(true);
+
+    expect(getLabels()).toEqual(['Auto points', 'Cycles', 'Weight']);
+  });
+});
+
+describe('discardTemplateDraft', () => {
+  it('returns to the queued fields', async () => {
+    await addField('Cycles');
+    await publishDraft();
+    await addField('Weight');
+
+    await client.dispatch(discardTemplateDraft());
+
+    expect(getLabels()).toEqual(['Auto points', 'Cycles']);
+  });
+});
+
+describe('publishTemplateDraft', () => {
+  beforeEach(() => addField('Cycles'));
+
+  it('moves the draft to the queue', async () => {
+    await publishDraft();
+
+    expect(client.select(selectTemplateDraft)).toBeNull();
+    expect(client.select(selectPublishPhase)).toBe('waiting');
+  });
+
+  it('keeps the previous version until the server confirms', async () => {
+    const id = await publishDraft();
+    expect(client.select(selectLatestTemplate)).toMatchObject({version: 1});
+
+    await client.setOnline(true);
+    expect(client.select(selectLatestTemplate)).toMatchObject({id, version: 2});
+  });
+
+  it('queues nothing when the fields are invalid', async () => {
+    await editDraft(fields =>
+      archiveField(removeField(fields, 'Cycles'), 'points'),
+    );
+
+    await expect(publishDraft()).rejects.toThrow(
+      'A card needs at least one active field.',
+    );
+    expect(client.getQueue()).toEqual([]);
+  });
+
+  it('keeps the draft when the queue cannot be stored', async () => {
+    client.storage.failWrites('syncQueue');
+
+    await expect(publishDraft()).rejects.toMatchObject({
+      reason: 'storageWriteFailed',
+    });
+    expect(client.select(selectHasTemplateChanges)).toBe(true);
+  });
+
+  it('loses no field when the process ends after any write', async () => {
+    const firstIndex = client.storage.snapshots.length;
+    await publishDraft();
+    await advanceTime(100);
+    const snapshots = client.storage.snapshots.slice(firstIndex);
+
+    expect(snapshots.length).toBeGreaterThan(1);
+    for (const rows of snapshots) {
+      client = await client.restart({rows});
+      expect(getLabels()).toEqual(['Auto points', 'Cycles']);
+    }
+  });
+
+  it('keeps an edit that is made while the queue is being stored', async () => {
+    await Promise.all([publishDraft(), addField('Weight')]);
+
+    expect(getLabels()).toEqual(['Auto points', 'Cycles', 'Weight']);
+  });
+
+  it('creates one version for two offline publishes', async () => {
+    await publishDraft();
+    await addField('Weight');
+    await publishDraft();
+
+    await client.setOnline(true);
+
+    expect(
+      client.server.templates.list().map(({fields}) => fields.length),
+    ).toEqual([1, 3]);
+  });
+
+  it('publishes a submission that is queued during the previous upload', async () => {
+    client.network.intercept('publishTemplate', delayResponse(1000));
+    await publishDraft();
+    await client.setOnline(true);
+    await addField('Weight');
+    await publishDraft();
+
+    await advanceTime(2000);
+
+    expect(getLabels(client.server.templates.list()[2].fields)).toContain(
+      'Weight',
+    );
+  });
+
+  it('creates no second version when the response is lost', async () => {
+    client.network.intercept('publishTemplate', dropResponse);
+    await publishDraft();
+    await client.setOnline(true);
+    client.network.clearInterceptors();
+
+    await advanceTime(5000);
+
+    expect(client.select(selectPublishPhase)).toBe('idle');
+    expect(client.server.templates.list()).toHaveLength(2);
+  });
+});
