@@ -37,7 +37,7 @@ export const PhotoCaptureScreen = ({
   const isLimitReached = photoCount >= PHOTO_LIMIT;
   const subtitle = joinDetails(
     formatTeamTitle(team),
-    `${Math.min(photoCount, PHOTO_LIMIT)} of ${PHOTO_LIMIT}`,
+    `${Math.min(photoCount, PHOTO_LIMIT)}\u00A0of\u00A0${PHOTO_LIMIT}`,
   );
 
   if (isLimitReached && !pickedPhoto) {

@@ -26,9 +26,7 @@ export const SourcePanel = ({picker}: Props) =>
       />
     </EmptyState>
   ) : (
-    <EmptyState
-      icon="camera-outline"
-      title="Get the whole robot in the frame, with its number showing">
+    <EmptyState icon="camera-outline" title="Get the team number in the shot">
       <PickerError picker={picker} />
       <SourceButton picker={picker} source="camera" label="Take photo" />
       <SourceButton

@@ -53,7 +53,7 @@ export const RobotEditorScreen = ({route}: ScreenProps<'RobotEditor'>) => {
           />
           <TextField
             label="Drivetrain"
-            placeholder="Swerve, tank, mecanum…"
+            placeholder="Swerve, tank…"
             characterLimit={DRIVETRAIN_MAX_LENGTH}
             value={form.values.drivetrain}
             onChangeText={form.handleChange('drivetrain')}

@@ -3,6 +3,8 @@ import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
 import type {Photo} from '../../../domain/photo';
+import {useAppSelector} from '../../../hooks/storeHooks';
+import {selectUserId} from '../../../store/session/session.selectors';
 import {spacing} from '../../../theme/metrics';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {PhotoThumbnail} from './PhotoThumbnail';
@@ -24,6 +26,7 @@ interface Props {
 export const PhotoGallery = ({photos}: Props) => {
   const rowWidth =
     useWindowDimensions().width - 2 * HORIZONTAL_INSET + COLUMN_GAP;
+  const userId = useAppSelector(selectUserId);
   if (photos.length === 0) {
     return (
       <Banner
@@ -45,6 +48,8 @@ export const PhotoGallery = ({photos}: Props) => {
   return (
     <View style={styles.gallery}>
       <FlatList
+        // Resets the scroll position when the user, not a teammate, adds a photo.
+        key={photos.find(photo => photo.authorId === userId)?.id}
         horizontal
         data={photos}
         keyExtractor={photo => photo.id}

@@ -57,7 +57,7 @@ export const RobotPanel = ({season, teamNumber}: Props) => {
             />
           ) : (
             <AppText variant="secondary">
-              No details yet. Tap Edit to add the drivetrain and notes.
+              Tap Edit to add its drivetrain and notes.
             </AppText>
           )}
         </View>
