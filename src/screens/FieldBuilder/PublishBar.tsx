@@ -51,7 +51,6 @@ export const PublishBar = ({onSubmitted}: Props) => {
   return (
     <BottomBar error={publish.errorMessage}>
       <View style={styles.row}>
-        {' '}
         <Button
           label="Preview"
           icon="eye-outline"
