@@ -8,6 +8,7 @@ import {
 } from '../store/syncQueue/syncQueue.slice';
 import {startDirectorySync} from './download/startDirectorySync';
 import {startDownloads} from './download/startDownloads';
+import {startHeartbeat} from './download/startHeartbeat';
 import {subscribeToAction, subscribeToSelector} from './storeListeners';
 import type {SyncContext, WorkspaceSyncContext} from './syncContext';
 import {startUploads} from './upload/startUploads';
@@ -30,6 +31,7 @@ const startWorkspaceSync = (
       selectFollowedEventKeys,
       directorySync.requestDownload,
     ),
+    startHeartbeat(context),
     uploads.stop,
     directorySync.stop,
   ];

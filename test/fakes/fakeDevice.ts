@@ -1,33 +1,13 @@
 import type {
   DeviceServices,
-  PhotoFiles,
   SocialCredential,
   SocialProvider,
 } from '../../src/services/deviceServices';
 import type {FakeNetwork} from './fakeNetwork';
+import {createFakePhotoFiles} from './fakePhotoFiles';
 import {createFakeStorage} from './fakeStorage';
 
 export const PICKED_IMAGE_BASE64 = 'cGlja2VkIGltYWdl';
-
-const URI_PREFIX = 'file:///photos/';
-
-const createFakePhotoFiles = () => {
-  /** Base64 data by photo id. */
-  const files = new Map<string, string>();
-  const photoFiles: PhotoFiles = {
-    findUri: async photoId =>
-      files.has(photoId) ? URI_PREFIX + photoId : null,
-    readBase64: async localUri => files.get(localUri.replace(URI_PREFIX, '')),
-    writeBase64: async (photoId, base64) => {
-      files.set(photoId, base64);
-      return URI_PREFIX + photoId;
-    },
-    deleteFiles: async photoIds =>
-      photoIds.forEach(photoId => files.delete(photoId)),
-    deleteAllFiles: async () => files.clear(),
-  };
-  return {...photoFiles, files};
-};
 
 export const createFakeDevice = (network: FakeNetwork) => {
   const photoFiles = createFakePhotoFiles();

@@ -1,7 +1,5 @@
-import {EventEmitter} from 'node:events';
-
-import type {Connectivity} from '../../src/services/deviceServices';
 import {ServiceError} from '../../src/services/serviceError';
+import {createFakeConnectivity} from './fakeConnectivity';
 
 /** Decides what happens to one request. `send` delivers it to the server. */
 export type Interceptor = (send: () => unknown, input: unknown) => unknown;
@@ -24,6 +22,14 @@ export const rejectRequest =
   () =>
     Promise.reject(error);
 
+/** The request takes `delayMs` to reach the server. */
+export const delayRequest =
+  (delayMs: number): Interceptor =>
+  async send => {
+    await new Promise(resolve => setTimeout(resolve, delayMs));
+    return send();
+  };
+
 /** The server handles the request at once, and the response takes `delayMs`. */
 export const delayResponse =
   (delayMs: number): Interceptor =>
@@ -37,26 +43,14 @@ export const delayResponse =
 
 /** One device's connection to the fake server. */
 export const createFakeNetwork = () => {
-  const emitter = new EventEmitter().setMaxListeners(0);
+  const {connectivity, isOnline, setOnline} = createFakeConnectivity();
   const interceptors = new Map<string, Interceptor>();
   const requests: {name: string; input: unknown; sentAt: number}[] = [];
-  let isOnline = true;
-
-  const connectivity: Connectivity = {
-    subscribe: listener => {
-      listener(isOnline);
-      emitter.on('change', listener);
-      return () => emitter.off('change', listener);
-    },
-  };
 
   return {
     connectivity,
-    isOnline: () => isOnline,
-    setOnline: (value: boolean) => {
-      isOnline = value;
-      emitter.emit('change', value);
-    },
+    isOnline,
+    setOnline,
     /** Applies `interceptor` to every call of the service method `name`. */
     intercept: (name: string, interceptor: Interceptor) =>
       void interceptors.set(name, interceptor),
@@ -68,7 +62,7 @@ export const createFakeNetwork = () => {
       (name: string, handler) =>
       async (...args) => {
         requests.push({name, input: args[0], sentAt: Date.now()});
-        if (!isOnline) {
+        if (!isOnline()) {
           throw createConnectionError();
         }
         const send = () => handler(...args);

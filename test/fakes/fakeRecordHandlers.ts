@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import {PHOTO_LIMIT} from '../../src/domain/photo';
+import {getPhotoKey} from '../../src/domain/photoChunk';
 import {applyRobotProfileEdit} from '../../src/domain/robotProfile';
 import {getMembershipId} from '../../src/domain/scoutTeam';
 import {mergeTemplateFields} from '../../src/domain/templateMerge';
@@ -13,6 +14,11 @@ const putIfNewer = (collection, record) => {
     ? stored
     : collection.put(record);
 };
+
+const createDeletedError = (recordId: string) =>
+  new ServiceError('not-found', `Record ${recordId} does not exist`, {
+    reason: 'recordDeleted',
+  });
 
 /** Imitates the rules and the functions that store queued records. */
 export const createRecordHandlers = (
@@ -68,9 +74,7 @@ export const createRecordHandlers = (
     },
     updateScoutCardAsAdmin: requireRole('admin', card => {
       if (!server.cards.get(card.id)) {
-        throw new ServiceError('not-found', `Card ${card.id} does not exist`, {
-          reason: 'recordDeleted',
-        });
+        throw createDeletedError(card.id);
       }
       return putIfNewer(server.cards, card);
     }),
@@ -116,6 +120,12 @@ export const createRecordHandlers = (
       }
       return putIfNewer(server.photos, photo);
     }),
-    deletePhoto: requireRole('scout', photo => server.photos.put(photo)),
+    deletePhoto: requireRole('scout', photo => {
+      if (!server.photos.get(photo.id) && photo.authorId !== getUserId()) {
+        throw createDeletedError(photo.id);
+      }
+      server.images.delete(getPhotoKey(photo));
+      return putIfNewer(server.photos, photo);
+    }),
   };
 };

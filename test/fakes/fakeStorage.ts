@@ -1,4 +1,5 @@
 import type {KeyValueStorage} from '../../src/services/deviceServices';
+import {createMemoryStorage} from './memoryStorage';
 
 /** In-memory storage. The read methods are mocks, so a test can make them fail or stall. */
 export const createFakeStorage = (rows = new Map<string, string>()) => {
@@ -6,9 +7,11 @@ export const createFakeStorage = (rows = new Map<string, string>()) => {
   const snapshots: Map<string, string>[] = [];
   let isFailingKey = (_key: string) => false;
 
+  const memoryStorage = createMemoryStorage(rows);
   const storage = {
-    getAllKeys: jest.fn(async () => [...rows.keys()]),
-    getItem: jest.fn(async (key: string) => rows.get(key) ?? null),
+    ...memoryStorage,
+    getAllKeys: jest.fn(memoryStorage.getAllKeys),
+    getItem: jest.fn(memoryStorage.getItem),
     setItem: async (key: string, value: string) => {
       if (isFailingKey(key)) {
         throw new Error('database or disk is full');
@@ -16,8 +19,6 @@ export const createFakeStorage = (rows = new Map<string, string>()) => {
       rows.set(key, value);
       snapshots.push(new Map(rows));
     },
-    removeItem: async (key: string) => void rows.delete(key),
-    clear: async () => rows.clear(),
   } satisfies KeyValueStorage;
 
   return {

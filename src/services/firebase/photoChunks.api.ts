@@ -64,6 +64,13 @@ export const createFirestorePhotoStore = (
     return photoFiles.writeBase64(photo.id, base64);
   };
 
+  const pendingUrls = new Map<string, Promise<string>>();
+
+  const findOrDownloadPhoto = async (remoteKey: string) => {
+    const photo = parsePhotoKey(remoteKey);
+    return (await photoFiles.findUri(photo.id)) ?? downloadPhoto(photo);
+  };
+
   return {
     upload: async (localUri, key) => {
       const photo = parsePhotoKey(key);
@@ -83,9 +90,15 @@ export const createFirestorePhotoStore = (
       return key;
     },
 
-    getUrl: async remoteKey => {
-      const photo = parsePhotoKey(remoteKey);
-      return (await photoFiles.findUri(photo.id)) ?? downloadPhoto(photo);
+    // A thumbnail and the viewer can request one photo at the same time.
+    getUrl: remoteKey => {
+      const pendingUrl =
+        pendingUrls.get(remoteKey) ??
+        findOrDownloadPhoto(remoteKey).finally(() =>
+          pendingUrls.delete(remoteKey),
+        );
+      pendingUrls.set(remoteKey, pendingUrl);
+      return pendingUrl;
     },
 
     remove: remoteKey => {

@@ -114,7 +114,10 @@ export const createChangeSubscription =
       LISTEN_OPTIONS,
       snapshot => {
         for (const change of snapshot.docChanges()) {
-          if (change.type !== 'removed') {
+          // The SDK's cache can hold a purged document, which it then removes.
+          if (change.type === 'removed') {
+            undeliveredDocuments.delete(change.doc.id);
+          } else {
             undeliveredDocuments.set(change.doc.id, change.doc);
           }
         }

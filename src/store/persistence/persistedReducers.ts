@@ -1,11 +1,22 @@
-import {combineReducers, createAction, type Reducer} from '@reduxjs/toolkit';
-import {persistReducer} from 'redux-persist';
+import {
+  combineReducers,
+  createAction,
+  type Reducer,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {FLUSH, PERSIST, persistReducer, REHYDRATE} from 'redux-persist';
 
 import type {CollectionState, RecordCollection} from '../recordCollection';
 import {getPartitionKey, type StorageAdapter} from './storageAdapter';
 
 /** Returns every persisted slice to its initial state. */
 export const resetPersistedState = createAction('persistence/reset');
+
+const BROADCAST_ACTION_TYPES: string[] = [
+  PERSIST,
+  FLUSH,
+  resetPersistedState.type,
+];
 
 interface PersistOptions {
   storage: StorageAdapter;
@@ -33,15 +44,27 @@ export const persistSlice = <State>(
   ) as Reducer<State>;
 };
 
+const isCollectionAction = (name: string, {type, key}: UnknownAction) =>
+  type === REHYDRATE
+    ? String(key).startsWith(`${name}/`)
+    : type.startsWith(`${name}/`) || BROADCAST_ACTION_TYPES.includes(type);
+
 export const persistCollection = <StoredRecord>(
   {name, partitionReducers}: RecordCollection<StoredRecord>,
   options: PersistOptions,
-): Reducer<CollectionState<StoredRecord>> =>
-  combineReducers(
+): Reducer<CollectionState<StoredRecord>> => {
+  const reducer = combineReducers(
     Object.fromEntries(
-      partitionReducers.map((reducer, index) => [
+      partitionReducers.map((partitionReducer, index) => [
         index,
-        persistSlice({name: getPartitionKey(name, index), reducer}, options),
+        persistSlice(
+          {name: getPartitionKey(name, index), reducer: partitionReducer},
+          options,
+        ),
       ]),
     ),
   );
+  // `persistReducer` copies its state on every action, in each partition.
+  return (state, action) =>
+    state && !isCollectionAction(name, action) ? state : reducer(state, action);
+};

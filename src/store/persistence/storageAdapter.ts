@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import noop from 'lodash/noop';
+import partition from 'lodash/partition';
 import type {Storage} from 'redux-persist';
 
 import type {KeyValueStorage} from '../../services/deviceServices';
@@ -43,7 +44,7 @@ export const createStorageAdapter = (
   const unwrittenRows = new Map<string, object>();
   // AsyncStorage does not order its calls, so each key has a lock.
   const mutexes = new Map<string, Mutex>();
-  let isAcceptingWrites = true;
+  const writeSuspension = new Mutex();
 
   const writeRow = (key: string) => {
     const mutex = mutexes.get(key) ?? new Mutex();
@@ -68,7 +69,7 @@ export const createStorageAdapter = (
     },
 
     setItem: async (key: string, value: object) => {
-      if (isAcceptingWrites) {
+      if (!writeSuspension.isLocked()) {
         // redux-persist mutates `value` on the next change.
         unwrittenRows.set(key, {...value});
         // A failed row stays unwritten: `confirmWrites` retries and reports it.
@@ -79,11 +80,14 @@ export const createStorageAdapter = (
     removeItem: (key: string) => storage.removeItem(key),
 
     confirmWrites: async sliceName => {
-      const keys = [...unwrittenRows.keys()].filter(
+      const [sliceKeys, otherKeys] = partition(
+        [...unwrittenRows.keys()],
         key => getSliceName(key) === sliceName,
       );
+      // Nothing else retries a failed row that never changes, such as a template's.
+      void Promise.allSettled(otherKeys.map(writeRow));
       try {
-        await Promise.all(keys.map(writeRow));
+        await Promise.all(sliceKeys.map(writeRow));
       } catch (error) {
         throw new ServiceError(
           'resource-exhausted',
@@ -96,14 +100,7 @@ export const createStorageAdapter = (
       }
     },
 
-    runWithoutWrites: async task => {
-      isAcceptingWrites = false;
-      try {
-        return await task();
-      } finally {
-        isAcceptingWrites = true;
-      }
-    },
+    runWithoutWrites: task => writeSuspension.runExclusive(task),
 
     clear: async () => {
       unwrittenRows.clear();

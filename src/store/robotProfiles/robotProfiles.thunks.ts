@@ -6,6 +6,7 @@ import type {AppThunk} from '../appThunk';
 import {requireMemberIds} from '../session/session.selectors';
 import {selectQueueEntry} from '../syncQueue/syncQueue.selectors';
 import {enqueueRecord} from '../syncQueue/syncQueue.thunks';
+import {robotProfileCache} from './robotProfiles.slice';
 
 type RobotProfileInput = Pick<
   RobotProfile,
@@ -21,8 +22,16 @@ export const saveRobotProfile =
   async (dispatch, getState) => {
     const {scoutTeamId} = requireMemberIds(getState());
     const id = getRobotProfileId(scoutTeamId, input.season, input.teamNumber);
-    // This edit replaces the queued one, so it inherits that edit's base.
     const queuedEdit = selectQueueEntry(getState(), 'robotProfile', id)?.record;
+    const cachedProfile = robotProfileCache.findRecord(
+      getState().robotProfiles,
+      id,
+    );
+    // This edit replaces the queued one, so it inherits that edit's base, unless
+    // the editor showed a server copy, as it does after a lost response.
+    const isServerCopyDisplayed =
+      displayedProfile &&
+      displayedProfile.updatedAt === cachedProfile?.updatedAt;
     await dispatch(
       enqueueRecord({
         kind: 'robotProfile',
@@ -31,9 +40,10 @@ export const saveRobotProfile =
           id,
           scoutTeamId,
           updatedAt: getNextUpdatedAt(displayedProfile, queuedEdit),
-          baseUpdatedAt: queuedEdit
-            ? queuedEdit.baseUpdatedAt
-            : (displayedProfile?.updatedAt ?? null),
+          baseUpdatedAt:
+            queuedEdit && !isServerCopyDisplayed
+              ? queuedEdit.baseUpdatedAt
+              : (displayedProfile?.updatedAt ?? null),
           resolvedNotes: union(
             queuedEdit?.resolvedNotes,
             displayedProfile?.conflictingNotes,

@@ -9,6 +9,7 @@ import {selectLatestTemplate} from '../fieldTemplates/fieldTemplates.selectors';
 import type {RootState} from '../rootReducer';
 import {requireMemberIds, selectDataOwner} from '../session/session.selectors';
 import {selectQueueEntry} from '../syncQueue/syncQueue.selectors';
+import {syncQueue} from '../syncQueue/syncQueue.slice';
 import {
   selectCachedCard,
   selectDraft,
@@ -77,6 +78,25 @@ export const discardDraft =
     await persistence.confirmWrites(cardDrafts);
   };
 
+const discardUnchangedDraft =
+  (draft: CardDraft): AppThunk =>
+  async (dispatch, getState, {persistence}) => {
+    const storedDraft = selectDraft(getState(), draft.id);
+    if (!storedDraft) {
+      return;
+    }
+    // `draft` may equal a card that Save is still writing. Until that write
+    // succeeds, `storedDraft` is the only copy in storage.
+    await persistence.confirmWrites(syncQueue);
+    const state = getState();
+    if (
+      selectDraft(state, draft.id) === storedDraft &&
+      !hasChanges(state, draft)
+    ) {
+      await dispatch(discardDraft(draft.id));
+    }
+  };
+
 /** Resolves once stored. A draft that holds no change is removed instead. */
 export const saveDraft =
   (draft: CardDraft): AppThunk =>
@@ -87,7 +107,7 @@ export const saveDraft =
       return;
     }
     if (!hasChanges(state, draft)) {
-      return dispatch(discardDraft(draft.id));
+      return dispatch(discardUnchangedDraft(draft));
     }
     const updatedAt = getNextUpdatedAt(
       selectDraft(state, draft.id),

@@ -3,6 +3,7 @@ import type {CardDraft, ScoutCard} from '../../domain/scoutCard';
 import {getNextUpdatedAt} from '../../domain/workspaceRecord';
 import type {AppThunk} from '../appThunk';
 import {selectQueueEntry} from '../syncQueue/syncQueue.selectors';
+import {syncQueue} from '../syncQueue/syncQueue.slice';
 import {enqueueRecord} from '../syncQueue/syncQueue.thunks';
 import {selectCachedCard, selectDraft} from './scoutCards.selectors';
 import {cardDrafts} from './scoutCards.slice';
@@ -41,3 +42,20 @@ export const saveCard = ({existsOnServer, ...card}: CardDraft) =>
 /** Queues a tombstone, even for an unsynced card: its upload may have been stored. */
 export const deleteCard = (card: ScoutCard) =>
   enqueueCard({...card, values: {}, deleted: true}, {existsOnServer: false});
+
+/**
+ * Records that the server has stored `cardIds`. Otherwise the retry of an upload
+ * whose response was lost could recreate the card after its deletion and purge.
+ */
+export const markCardsAsUploaded =
+  (cardIds: string[]): AppThunk<void> =>
+  (dispatch, getState) => {
+    const entries = cardIds.flatMap(
+      cardId => selectQueueEntry(getState(), 'card', cardId) ?? [],
+    );
+    dispatch(
+      syncQueue.putRecords(
+        entries.map(entry => ({...entry, existsOnServer: true})),
+      ),
+    );
+  };

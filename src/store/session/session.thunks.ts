@@ -1,5 +1,7 @@
 import type {AuthUser} from '../../services/serverServices';
 import type {AppThunk} from '../appThunk';
+import type {RootState} from '../rootReducer';
+import {cardDrafts} from '../scoutCards/scoutCards.slice';
 import {selectQueueEntries} from '../syncQueue/syncQueue.selectors';
 import {markAuthRestored} from '../syncStatus/syncStatus.slice';
 import {removeForeignRecords} from '../workspace/foreignRecords.thunks';
@@ -17,30 +19,43 @@ import {
 } from './session.slice';
 import {selectUnsyncedCounts} from './unsyncedRecords.selectors';
 
-const wipeLocalData =
+/** The unsynced records still name their owner when the session row was corrupt. */
+const selectOwnerId = (state: RootState) =>
+  selectDataOwner(state)?.id ??
+  selectQueueEntries(state)[0]?.userId ??
+  cardDrafts.listRecords(state.cardDrafts).find(draft => !draft.existsOnServer)
+    ?.authorId;
+
+const deleteLocalFiles =
   (): AppThunk =>
-  async (_dispatch, _getState, {services, persistence}) => {
-    await persistence.clear();
-    await services.photoFiles.deleteAllFiles();
-    await services.sharing.deleteSharedFiles();
+  async (_dispatch, _getState, {services}) => {
+    await Promise.all([
+      services.photoFiles.deleteAllFiles(),
+      services.sharing.deleteSharedFiles(),
+    ]);
   };
 
 /** Wipes the previous user's data, and gives the device to the signed-in user. */
-export const replaceDataOwner = (): AppThunk => async (dispatch, getState) => {
-  const authUser = selectAuthUser(getState());
-  if (authUser) {
-    await dispatch(wipeLocalData());
-    dispatch(setDataOwner(authUser));
-  }
-};
+export const replaceDataOwner =
+  (): AppThunk =>
+  async (dispatch, getState, {persistence}) => {
+    const authUser = selectAuthUser(getState());
+    if (!authUser) {
+      return;
+    }
+    await persistence.clear();
+    try {
+      await dispatch(deleteLocalFiles());
+    } finally {
+      // `clear` has reset `authUser`, and Auth does not report the same user again.
+      dispatch(setDataOwner(authUser));
+    }
+  };
 
 export const applyAuthUser =
   (authUser: AuthUser | null): AppThunk =>
   async (dispatch, getState) => {
-    // The queue still names its owner when the session row was corrupt.
-    const ownerId =
-      selectDataOwner(getState())?.id ??
-      selectQueueEntries(getState())[0]?.userId;
+    const ownerId = selectOwnerId(getState());
     const isOwner =
       authUser && (ownerId === undefined || ownerId === authUser.id);
     dispatch(isOwner ? setDataOwner(authUser) : setAuthUser(authUser));
@@ -76,11 +91,12 @@ export const updateDisplayName =
 
 export const signOut =
   (): AppThunk =>
-  async (dispatch, _getState, {services}) => {
+  async (dispatch, _getState, {services, persistence}) => {
     await services.auth.signOut();
     // Stops sync now, so that no response writes to the emptied storage.
     dispatch(setAuthUser(null));
-    await dispatch(wipeLocalData());
+    await persistence.clear();
+    await dispatch(deleteLocalFiles());
   };
 
 export const deleteAccount =

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import {selectHasTemplateChanges} from '../fieldTemplates/templateDraft.selectors';
 import type {RootState} from '../rootReducer';
 import {cardDrafts} from '../scoutCards/scoutCards.slice';
 import {
@@ -9,7 +10,7 @@ import {
 
 const selectDraftCount = (state: RootState) =>
   cardDrafts.listRecords(state.cardDrafts).length +
-  (state.templateDraft.draft ? 1 : 0);
+  (selectHasTemplateChanges(state) ? 1 : 0);
 
 /** Counts what exists only on this device, and so what a wipe destroys. */
 export const selectUnsyncedCounts = createSelector(

@@ -17,6 +17,9 @@ export const selectLastSyncedAt = (state: RootState) =>
 export const selectUploadedCount = (state: RootState) =>
   state.syncStatus.uploadedCount;
 
+export const selectIsDownloadingDirectory = (state: RootState) =>
+  state.syncStatus.isDownloadingDirectory;
+
 export const selectNotices = (state: RootState) => state.notices.messages;
 
 export const selectNextAttemptAt = ({syncStatus}: RootState) =>

@@ -17,6 +17,7 @@ interface SyncStatusState {
   uploadLoops: Record<UploadLoopName, UploadLoopStatus>;
   /** The entries uploaded since the queue last had none pending. */
   uploadedCount: number;
+  isDownloadingDirectory: boolean;
 }
 
 export const IDLE_LOOP_STATUS: UploadLoopStatus = {
@@ -30,6 +31,7 @@ const initialState: SyncStatusState = {
   serverConnection: 'connecting',
   uploadLoops: {records: IDLE_LOOP_STATUS, photos: IDLE_LOOP_STATUS},
   uploadedCount: 0,
+  isDownloadingDirectory: false,
 };
 
 /** The only slice that is not persisted. */
@@ -60,6 +62,9 @@ export const syncStatusSlice = createSlice({
     setUploadedCount: (state, {payload}: PayloadAction<number>) => {
       state.uploadedCount = payload;
     },
+    setDownloadingDirectory: (state, {payload}: PayloadAction<boolean>) => {
+      state.isDownloadingDirectory = payload;
+    },
   },
 });
 
@@ -69,4 +74,5 @@ export const {
   setServerConnection,
   setUploadLoopStatus,
   setUploadedCount,
+  setDownloadingDirectory,
 } = syncStatusSlice.actions;

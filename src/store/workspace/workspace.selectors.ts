@@ -1,6 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {DEFAULT_TEAM_COLORS, type TeamColors} from '../../domain/scoutTeam';
+import {
+  DEFAULT_TEAM_COLORS,
+  FORMER_MEMBER_NAME,
+  type TeamColors,
+} from '../../domain/scoutTeam';
 import type {RootState} from '../rootReducer';
 import {selectScoutTeamId, selectUserId} from '../session/session.selectors';
 
@@ -26,7 +30,7 @@ export const selectCanModify = (
 export const selectAuthorName = (state: RootState, authorId: string) =>
   authorId === selectUserId(state)
     ? 'You'
-    : (selectMembership(state, authorId)?.displayName ?? 'Former member');
+    : (selectMembership(state, authorId)?.displayName ?? FORMER_MEMBER_NAME);
 
 const selectColorSource = (state: RootState) =>
   selectScoutTeam(state) ?? DEFAULT_TEAM_COLORS;

@@ -50,6 +50,7 @@ export const subscribeToChanges = <SyncedRecord extends WorkspaceRecord>(
   // Without a cursor the first result is complete, and it proves that any of
   // these ids that it lacks has been purged.
   let unconfirmedIds: string[] = [];
+  let isFullDownload = false;
 
   const getCursorPosition = () => {
     const cursor = getState().syncCursors.changeCursors[cache.name];
@@ -72,23 +73,27 @@ export const subscribeToChanges = <SyncedRecord extends WorkspaceRecord>(
 
     // The cursor advances only past records that are stored.
     await persistence.confirmWrites(cache);
-    const serverUpdatedAt = Math.max(
-      getCursorPosition() ?? 0,
-      maxServerUpdatedAt,
-    );
     const receivedAt = Date.now();
+    dispatch(setLastSyncedAt(receivedAt));
+    const position = getCursorPosition();
+    // Only a full download renews a cursor that expired during the subscription.
+    if (position === null && !isFullDownload) {
+      return;
+    }
+    isFullDownload = false;
+    const serverUpdatedAt = Math.max(position ?? 0, maxServerUpdatedAt);
     dispatch(
       setChangeCursor({
         cacheName: cache.name,
         cursor: {scoutTeamId, serverUpdatedAt, receivedAt},
       }),
     );
-    dispatch(setLastSyncedAt(receivedAt));
   };
 
   return subscribeWithRetry<ChangeSet<SyncedRecord>>(
     observer => {
       const position = getCursorPosition();
+      isFullDownload = position === null;
       if (position === null) {
         unconfirmedIds = cache
           .listRecords(selectCacheState(getState()))

@@ -2,6 +2,7 @@ import {Mutex} from 'async-mutex';
 
 import {cacheDirectory} from '../../store/directory/directory.thunks';
 import {selectIsOnline} from '../../store/syncStatus/syncStatus.selectors';
+import {setDownloadingDirectory} from '../../store/syncStatus/syncStatus.slice';
 import {getRetryDelay} from '../retrySchedule';
 import {reportSyncFailure, type SyncContext} from '../syncContext';
 
@@ -16,6 +17,7 @@ export const startDirectorySync = (context: SyncContext) => {
     if (context.isStopped() || !selectIsOnline(context.getState())) {
       return;
     }
+    context.dispatch(setDownloadingDirectory(true));
     try {
       await context.dispatchThunk(cacheDirectory());
       failureCount = 0;
@@ -25,6 +27,8 @@ export const startDirectorySync = (context: SyncContext) => {
         failureCount += 1;
         retryTimer = setTimeout(requestDownload, getRetryDelay(failureCount));
       }
+    } finally {
+      context.dispatch(setDownloadingDirectory(false));
     }
   };
 
@@ -32,5 +36,11 @@ export const startDirectorySync = (context: SyncContext) => {
 
   requestDownload();
 
-  return {requestDownload, stop: () => clearTimeout(retryTimer)};
+  return {
+    requestDownload,
+    stop: () => {
+      clearTimeout(retryTimer);
+      context.dispatch(setDownloadingDirectory(false));
+    },
+  };
 };

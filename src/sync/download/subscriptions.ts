@@ -6,6 +6,7 @@ import {deleteUnusedPhotoFiles} from '../../store/photos/photoFiles.thunks';
 import {photoCache} from '../../store/photos/photos.slice';
 import {robotProfileCache} from '../../store/robotProfiles/robotProfiles.slice';
 import {cardCache} from '../../store/scoutCards/scoutCards.slice';
+import {markCardsAsUploaded} from '../../store/scoutCards/scoutCards.thunks';
 import {applyProfile} from '../../store/session/session.thunks';
 import {setServerConnection} from '../../store/syncStatus/syncStatus.slice';
 import {
@@ -90,6 +91,7 @@ export const subscribeToWorkspace = (
       cache: cardCache,
       selectCacheState: state => state.scoutCards,
       subscribe: services.scoutCards.subscribeToCards,
+      onCacheUpdate: cardIds => dispatchThunk(markCardsAsUploaded(cardIds)),
     }),
     subscribeToChanges(context, {
       cache: robotProfileCache,

@@ -84,9 +84,10 @@ export const failEntry = (
   sentEntry: QueueEntry,
   error: unknown,
 ) => {
-  if (isUnchanged(context, sentEntry)) {
+  const entry = findCurrentEntry(context, sentEntry);
+  if (entry && isUnchanged(context, sentEntry)) {
     context.dispatch(
-      syncQueue.putRecords([markFailed(sentEntry, getErrorMessage(error))]),
+      syncQueue.putRecords([markFailed(entry, getErrorMessage(error))]),
     );
   }
 };

@@ -3,7 +3,6 @@ import {templateCache} from '../../store/fieldTemplates/fieldTemplates.slice';
 import {followCache} from '../../store/followedEvents/followedEvents.slice';
 import {photoCache} from '../../store/photos/photos.slice';
 import type {RecordCollection} from '../../store/recordCollection';
-import {robotProfileCache} from '../../store/robotProfiles/robotProfiles.slice';
 import {
   putScoutTeam,
   workspaceSlice,
@@ -13,6 +12,7 @@ import type {Acknowledgement} from './acknowledgement';
 import {type Batch, isOwnCardEntry} from './batchSelection';
 import {sendCardAsAdmin, sendOwnCards} from './sendCards';
 import {sendPhoto} from './sendPhoto';
+import {sendRobotProfile} from './sendRobotProfile';
 
 const acceptServerRecord = <ServerRecord>(
   cache: RecordCollection<ServerRecord>,
@@ -24,8 +24,7 @@ export const sendBatch = async (
   context: WorkspaceSyncContext,
   batch: Batch,
 ): Promise<Acknowledgement> => {
-  const {fieldTemplates, followedEvents, robotProfiles, scoutTeams} =
-    context.services;
+  const {fieldTemplates, followedEvents, scoutTeams} = context.services;
   const [entry] = batch;
   const {kind, record} = entry;
 
@@ -49,18 +48,8 @@ export const sendBatch = async (
         templateCache,
         await applyTimeout(fieldTemplates.publishTemplate(record)),
       );
-    case 'robotProfile': {
-      const profile = await applyTimeout(
-        robotProfiles.saveRobotProfile(record),
-      );
-      return {
-        ...acceptServerRecord(robotProfileCache, profile),
-        conflictNotice:
-          profile.updatedAt > record.updatedAt
-            ? `A newer edit replaced yours on team ${record.teamNumber}'s robot. Your notes are kept beside it.`
-            : undefined,
-      };
-    }
+    case 'robotProfile':
+      return sendRobotProfile(context, record);
     case 'teamColors': {
       const scoutTeam = await applyTimeout(scoutTeams.updateTeamColors(record));
       return {

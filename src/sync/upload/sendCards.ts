@@ -89,11 +89,11 @@ export const sendOwnCards = async (
     await applyTimeout(context.services.scoutCards.writeCards(writes));
   } catch (error) {
     const [entry] = entries;
-    if (
-      entry &&
-      entries.length === 1 &&
-      hasErrorCode(error, 'permission-denied')
-    ) {
+    // The update of a purged card fails both the rules and its precondition.
+    const isDenial =
+      hasErrorCode(error, 'permission-denied') ||
+      hasErrorCode(error, 'not-found');
+    if (entry && entries.length === 1 && isDenial) {
       return diagnoseDenial(context, entry, error);
     }
     throw error;

@@ -3,9 +3,25 @@ import noop from 'lodash/noop';
 import type {Photo} from '../../domain/photo';
 import {getPhotoKey} from '../../domain/photoChunk';
 import {applyTimeout} from '../../services/requestTimeout';
-import {isPermanentError, ServiceError} from '../../services/serviceError';
+import type {PhotosApi} from '../../services/serverServices';
+import {
+  hasFailureReason,
+  isPermanentError,
+  ServiceError,
+} from '../../services/serviceError';
 import {loadPhotoUri} from '../../store/photos/photoFiles.thunks';
 import type {SyncContext} from '../syncContext';
+
+const sendTombstone = async (photos: PhotosApi, tombstone: Photo) => {
+  try {
+    return await applyTimeout(photos.deletePhoto(tombstone));
+  } catch (error) {
+    if (hasFailureReason(error, 'recordDeleted')) {
+      return tombstone;
+    }
+    throw error;
+  }
+};
 
 /** Uploads the image and then its metadata. Resolves with the server's copy. */
 export const sendPhoto = async (
@@ -14,7 +30,7 @@ export const sendPhoto = async (
 ) => {
   const {photos, photoStore} = services;
   if (photo.deleted) {
-    return applyTimeout(photos.deletePhoto(photo));
+    return sendTombstone(photos, photo);
   }
 
   const localUri = await dispatchThunk(loadPhotoUri(photo));
@@ -28,7 +44,9 @@ export const sendPhoto = async (
   try {
     return await applyTimeout(photos.savePhoto({...photo, remoteKey}));
   } catch (error) {
-    if (isPermanentError(error)) {
+    // Only the function gives a reason. Any other rejection leaves open whether
+    // an earlier attempt stored the photo, which would then need its image.
+    if (isPermanentError(error) && error.reason) {
       // The server purges the image later if this removal fails.
       await photoStore.remove(remoteKey).catch(noop);
     }
