@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {getMembershipId} from '../../src/domain/scoutTeam';
 import {FAILURE_MESSAGES} from '../../src/services/errorMessages';
@@ -8,6 +8,7 @@ import type {FakeServices} from '../fakes/fakeServices';
 import {ADMIN, SCOUT, SCOUT_TEAM_ID} from '../fakes/records';
 import {pickSwatch, rejectWithReason} from './support/account';
 import {
+  advanceTime,
   applyChange,
   enterText,
   pressControl,
@@ -100,6 +101,18 @@ describe('the colours', () => {
     expect(
       screen.getByLabelText('Preview of #FFC53D on #0A7D55'),
     ).toBeVisible();
+  });
+
+  it('updates the hex code as the hue slider moves', async () => {
+    await pressControl(/^Primary colour/);
+    await enterText('Hex code', 'FF0000');
+    await pressControl('More colours');
+    fireEvent(screen.getByLabelText(/^Hue/), 'accessibilityAction', {
+      nativeEvent: {actionName: 'increment'},
+    });
+    await advanceTime(100);
+
+    expect(screen.getByLabelText('Hex code')).toHaveDisplayValue('FF0400');
   });
 
   it('rejects an incomplete hex code', async () => {

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -12,9 +13,17 @@ const PROVIDER_NAMES: Record<SocialProvider, string> = {
   apple: 'Apple',
 };
 
+// Below this window width, at a font scale of 1, the provider's name is cut off.
+const FULL_LABEL_MIN_WIDTH = 300;
+
+const getFullLabel = (provider: SocialProvider) =>
+  `Continue with ${PROVIDER_NAMES[provider]}`;
+
 export const SocialSignInButtons = () => {
   const {auth, socialSignIn} = useServices();
   const [lastProvider, setLastProvider] = useState<SocialProvider | null>(null);
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_LABEL_MIN_WIDTH;
 
   const signIn = useAsyncAction(async (provider: SocialProvider) => {
     setLastProvider(provider);
@@ -35,7 +44,8 @@ export const SocialSignInButtons = () => {
       {socialSignIn.providers.map(provider => (
         <Button
           key={provider}
-          label={`Continue with ${PROVIDER_NAMES[provider]}`}
+          label={isNarrow ? PROVIDER_NAMES[provider] : getFullLabel(provider)}
+          accessibilityLabel={getFullLabel(provider)}
           icon={provider}
           variant="outlined"
           isLoading={signIn.isRunning && provider === lastProvider}

@@ -50,7 +50,6 @@ export const MemberDialog = (props: Props) => {
       onClose={onClose}>
       <Button
         label={role === 'admin' ? 'Make scout' : 'Make admin'}
-        variant="tonal"
         onPress={() => setRequestedRole(role === 'admin' ? 'scout' : 'admin')}
       />
       {/* The user leaves from Profile, which warns about their unsynced records. */}

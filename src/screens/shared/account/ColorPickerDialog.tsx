@@ -1,23 +1,19 @@
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import ColorPicker, {
-  type ColorPickerRef,
-  HueSlider,
-  Panel1,
-} from 'reanimated-color-picker';
+import type {ColorPickerRef} from 'reanimated-color-picker';
 import {object} from 'yup';
 
 import {AppDialog} from '../../../components/AppDialog';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
-import {Icon} from '../../../components/Icon';
 import {StatusChip} from '../../../components/StatusChip';
-import {TextField} from '../../../components/TextField';
+import {TextButton} from '../../../components/TextButton';
 import {hexColorSchema, type TeamColors} from '../../../domain/scoutTeam';
-import {colors} from '../../../theme/colors';
-import {radius, spacing, TOUCH_TARGET_SIZE} from '../../../theme/metrics';
+import {spacing} from '../../../theme/metrics';
 import {ColorPreview} from './ColorPreview';
+import {ColorSliders} from './ColorSliders';
 import {ColorSwatches} from './ColorSwatches';
+import {HexCodeField} from './HexCodeField';
 import {COLOR_LABELS, type ColorKey, hasLowContrast} from './teamColors';
 import {useSchemaForm} from './useSchemaForm';
 
@@ -43,6 +39,8 @@ export const ColorPickerDialog = ({
   // The last valid `hexCode`, which the preview keeps while one is half typed.
   const [color, setColor] = useState(initialColor);
   const previewColors = {...teamColors, [colorKey]: color};
+  // With both the swatches and the sliders, Done would be off a small screen.
+  const [hasSliders, setHasSliders] = useState(false);
 
   const form = useSchemaForm({
     initialValues: {hexCode: initialColor},
@@ -84,31 +82,25 @@ export const ColorPickerDialog = ({
         </View>
       </View>
       {/* Near the top, where it stays in view once the keyboard opens. */}
-      <TextField
-        label="Hex code"
-        value={form.values.hexCode.replace('#', '')}
-        error={form.getFieldProps('hexCode').error}
-        leading={<Icon name="pound" size={16} color={colors.secondaryText} />}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        onChangeText={text => applyHexCode(`#${text.replace(/[#\s]/g, '')}`)}
+      <HexCodeField
+        {...form.getFieldProps('hexCode')}
+        onChangeText={applyHexCode}
+        action={
+          <TextButton
+            label={hasSliders ? 'Swatches' : 'More colours'}
+            onPress={() => setHasSliders(!hasSliders)}
+          />
+        }
       />
-      <ColorSwatches selectedColor={color} onSelect={applyHexCode} />
-      {/* A `value` that followed the drag would animate the thumb back to it. */}
-      <ColorPicker
-        ref={pickerRef}
-        value={initialColor}
-        boundedThumb
-        thumbSize={32}
-        sliderThickness={TOUCH_TARGET_SIZE}
-        colorAnnouncementFormat="hex"
-        onChangeJS={({hex}) => applyDraggedColor(hex.toUpperCase())}
-        style={styles.picker}>
-        <Panel1 style={styles.shadePanel} />
-        <HueSlider style={styles.hueSlider} />
-      </ColorPicker>
+      {hasSliders ? (
+        <ColorSliders
+          ref={pickerRef}
+          initialColor={color}
+          onChange={applyDraggedColor}
+        />
+      ) : (
+        <ColorSwatches selectedColor={color} onSelect={applyHexCode} />
+      )}
       <ButtonRow>
         <Button label="Cancel" variant="outlined" onPress={onClose} />
         <Button label="Done" onPress={form.submit} />
@@ -120,7 +112,4 @@ export const ColorPickerDialog = ({
 const styles = StyleSheet.create({
   preview: {gap: spacing.sm},
   contrast: {alignItems: 'flex-start'},
-  picker: {gap: spacing.sm},
-  shadePanel: {height: 112, borderRadius: radius.tile},
-  hueSlider: {borderRadius: radius.tile},
 });
