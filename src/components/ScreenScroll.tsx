@@ -20,6 +20,8 @@ export const ScreenScroll = ({ref, band, children}: Props) => (
   <KeyboardAwareScrollView
     ref={ref}
     bottomOffset={FOCUSED_INPUT_CLEARANCE}
+    // Otherwise closing the keyboard undoes a scroll to an invalid field.
+    disableScrollOnKeyboardHide
     // A bounce would pull the band away from the header.
     bounces={!band}
     keyboardShouldPersistTaps="handled">
