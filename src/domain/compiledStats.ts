@@ -1,9 +1,7 @@
-import uniq from 'lodash/uniq';
-
 import {type FieldHistory, getFieldHistories} from './fieldHistory';
 import type {FieldDef, FieldTemplate, FieldType} from './fieldTemplate';
 import type {ScoutCard} from './scoutCard';
-import {isIntegerAnswer, readAnswer, readSelectedOptions} from './storedAnswer';
+import {isIntegerAnswer, readAnswer, readOptionIndexes} from './storedAnswer';
 
 /** `mean` and `max` are null when `answerCount` is 0. */
 export interface NumberStats {
@@ -98,18 +96,17 @@ const compileChoiceStats = (
   cards: ScoutCard[],
   history: FieldHistory,
 ): ChoiceStats => {
-  const counts = new Map<string, number>();
+  const counts = history.options.map(() => 0);
   for (const card of cards) {
-    for (const option of readSelectedOptions(card, history)) {
-      counts.set(option, (counts.get(option) ?? 0) + 1);
+    for (const index of readOptionIndexes(card, history)) {
+      counts[index] = (counts[index] ?? 0) + 1;
     }
   }
-  const highestCount = Math.max(...counts.values());
-  // An option that was removed and added again has two ids and one text.
-  const options = uniq([...history.optionTexts.values()]);
+  // At least 1, so that options without answers do not tie.
+  const highestCount = Math.max(1, ...counts);
   return {
-    mostCommonOptions: options.filter(
-      option => counts.get(option) === highestCount,
+    mostCommonOptions: history.options.filter(
+      (_option, index) => counts[index] === highestCount,
     ),
   };
 };

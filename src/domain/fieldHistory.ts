@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 
 import type {FieldDef, FieldTemplate} from './fieldTemplate';
 
@@ -8,26 +9,37 @@ import type {FieldDef, FieldTemplate} from './fieldTemplate';
 export interface FieldHistory {
   /** The newest definition. */
   field: FieldDef;
-  /** Each option's newest text by option id, in option order. Removed options come last. */
-  optionTexts: Map<string, string>;
-  /** By template id: each option's newest text, by its text in that version. */
-  optionTextsByTemplate: Map<string, Map<unknown, string>>;
+  /** Each option's newest text: `field.options`, and then the removed options. */
+  options: string[];
+  /** By template id: the index in `options` of each option text in that version. */
+  optionIndexesByTemplate: Map<string, Map<unknown, number>>;
 }
 
-/** Requires that versions are added newest first. */
-const addOptions = (
-  {optionTexts, optionTextsByTemplate}: FieldHistory,
-  templateId: string,
-  {options, optionIds}: FieldDef,
-) => {
-  const newestTexts = new Map<unknown, string>();
-  options.forEach((text, index) => {
-    const optionId = optionIds[index] ?? text;
-    const newestText = optionTexts.get(optionId) ?? text;
-    optionTexts.set(optionId, newestText);
-    newestTexts.set(text, newestText);
-  });
-  optionTextsByTemplate.set(templateId, newestTexts);
+/** `templates` is ordered newest first. */
+const createFieldHistory = (
+  field: FieldDef,
+  templates: FieldTemplate[],
+): FieldHistory => {
+  const options: string[] = [];
+  const newestTextsById = new Map<string, string>();
+  const optionIndexesByTemplate = new Map<string, Map<unknown, number>>();
+
+  for (const template of templates) {
+    const version = template.fields.find(({id}) => id === field.id);
+    const optionIndexes = new Map<unknown, number>();
+    version?.options.forEach((text, index) => {
+      const optionId = version.optionIds[index] ?? text;
+      const newestText = newestTextsById.get(optionId) ?? text;
+      newestTextsById.set(optionId, newestText);
+      // An option that was removed and added again has two ids and one text.
+      if (!options.includes(newestText)) {
+        options.push(newestText);
+      }
+      optionIndexes.set(text, options.indexOf(newestText));
+    });
+    optionIndexesByTemplate.set(template.id, optionIndexes);
+  }
+  return {field, options, optionIndexesByTemplate};
 };
 
 /**
@@ -36,34 +48,13 @@ const addOptions = (
  */
 export const getFieldHistories = memoize(
   (templates: readonly FieldTemplate[]) => {
-    const histories = new Map<string, FieldHistory>();
-    for (const template of orderBy(templates, 'version', 'desc')) {
-      for (const field of sortBy(template.fields, 'order')) {
-        const history: FieldHistory = histories.get(field.id) ?? {
-          field,
-          optionTexts: new Map(),
-          optionTextsByTemplate: new Map(),
-        };
-        histories.set(field.id, history);
-        addOptions(history, template.id, field);
-      }
-    }
-    return [...histories.values()];
+    const sortedTemplates = orderBy(templates, 'version', 'desc');
+    const fields = sortedTemplates.flatMap(template =>
+      sortBy(template.fields, 'order'),
+    );
+    return uniqBy(fields, 'id').map(field =>
+      createFieldHistory(field, sortedTemplates),
+    );
   },
 );
 getFieldHistories.cache = new WeakMap();
-
-/**
- * Returns the newest text of the option that a card on `templateId` stored as
- * `answer`. When that template is unknown, only a current option's text matches.
- */
-export const resolveOption = (
-  {field, optionTextsByTemplate}: FieldHistory,
-  templateId: string,
-  answer: unknown,
-) => {
-  const newestTexts = optionTextsByTemplate.get(templateId);
-  return newestTexts
-    ? newestTexts.get(answer)
-    : field.options.find(option => option === answer);
-};

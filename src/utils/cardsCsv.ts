@@ -1,5 +1,6 @@
 import {formatISO9075} from 'date-fns/formatISO9075';
 import {isValid} from 'date-fns/isValid';
+import at from 'lodash/at';
 import sortBy from 'lodash/sortBy';
 
 import type {DirectoryTeam} from '../domain/directory';
@@ -10,7 +11,7 @@ import {FORMER_MEMBER_NAME, type Membership} from '../domain/scoutTeam';
 import {
   isIntegerAnswer,
   readAnswer,
-  readSelectedOptions,
+  readOptionIndexes,
 } from '../domain/storedAnswer';
 import {createOptionsCell, type CsvCell, serializeCsv} from './csv';
 
@@ -41,7 +42,9 @@ const createAnswerCell = (card: ScoutCard, history: FieldHistory): CsvCell => {
       return answer ? 'Yes' : 'No';
     case 'single':
     case 'multi':
-      return createOptionsCell(readSelectedOptions(card, history));
+      return createOptionsCell(
+        at(history.options, readOptionIndexes(card, history)),
+      );
     case 'shortText':
     case 'longText':
       return typeof answer === 'string' ? answer : null;

@@ -6,6 +6,7 @@ import {Dimensions} from 'react-native';
 import * as compiledStats from '../../src/domain/compiledStats';
 import * as tableText from '../../src/screens/Compiled/TableText';
 import {ServiceError} from '../../src/services/serviceError';
+import {rejectRequest} from '../fakes/fakeNetwork';
 import {createFakeServer} from '../fakes/fakeServer';
 import {createFakeServices} from '../fakes/fakeServices';
 import {
@@ -231,6 +232,21 @@ describe('live updates', () => {
       .flatMap(([props]) => props.children)
       .filter(Boolean);
     expect(renderedTexts).toEqual([254, 'Blue Comets', 3, '20.0', 'max 30']);
+  });
+
+  it('counts a card whose upload failed', async () => {
+    const {services} = await startOnCompiledView({fields: [POINTS]});
+    services.network.intercept(
+      'writeCards',
+      rejectRequest(new ServiceError('invalid-argument', 'Rejected')),
+    );
+
+    await pressControl(/^618/);
+    await pressControl('New scout card');
+    await savePoints(20);
+
+    expect(getRowTexts(618)).toEqual(['2', '19.0', 'max 20']);
+    expect(screen.getByText('1 card only on this phone')).toBeOnTheScreen();
   });
 
   it('removes the column of a field once it is archived', async () => {

@@ -99,11 +99,12 @@ const styles = StyleSheet.create({
     height: '100%',
     justifyContent: 'flex-end',
     paddingLeft: CELL_PADDING,
+    paddingRight: spacing.xs,
     paddingBottom: spacing.sm,
   },
   rightAlignedCell: {
     alignItems: 'flex-end',
-    paddingLeft: 0,
+    paddingLeft: spacing.xs,
     paddingRight: CELL_PADDING,
   },
   lastLine: {flexDirection: 'row', alignItems: 'center'},

@@ -20,18 +20,18 @@ export const CELL_PADDING = spacing.md;
 export const OPTION_LINE_COUNT = 2;
 
 // Text needs less padding on its ragged side.
-const TOTAL_CELL_PADDING = CELL_PADDING + spacing.xs;
+const TOTAL_CELL_PADDING = CELL_PADDING + spacing.sm;
 const LABEL_MAX_LINE_COUNT = 3;
 const TEAM_COLUMN_MAX_FRACTION = 0.42;
 
 // Text widths at font scale 1.
-const TEAM_TEXT_WIDTH = 96;
-const CARD_COUNT_TEXT_WIDTH = 50;
+const TEAM_TEXT_WIDTH = 92;
+const CARD_COUNT_TEXT_WIDTH = 48;
 const FIELD_MIN_TEXT_WIDTH = 56;
 const CHOICE_MIN_TEXT_WIDTH = 108;
 const FIELD_MAX_TEXT_WIDTH = 160;
 const ONE_LINE_LABEL_MAX_WIDTH = 100;
-const ANSWER_COUNT_WIDTH = 40;
+const ANSWER_COUNT_WIDTH = 36;
 const DIGIT_WIDTH = 9.5;
 
 /** A column that scrolls horizontally. */

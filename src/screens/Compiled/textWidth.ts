@@ -1,13 +1,15 @@
 // Generous averages for Poppins at 12 and 13 points.
-const NARROW_CHARACTER_WIDTH = 6.8;
-const WIDE_CHARACTER_WIDTH = 10;
-const WIDE_CHARACTERS = /[mw]|[^a-z\s,.-]/g;
+const CHARACTER_WIDTHS = {narrow: 4.5, regular: 8.4, wide: 13};
+const NARROW_CHARACTERS = /[fijlrtI ,.]/g;
+const WIDE_CHARACTERS = /[mwMW]|[^ -~]/g;
 
 const estimateLineWidth = (text: string) => {
+  const narrowCount = text.match(NARROW_CHARACTERS)?.length ?? 0;
   const wideCount = text.match(WIDE_CHARACTERS)?.length ?? 0;
   return (
-    wideCount * WIDE_CHARACTER_WIDTH +
-    (text.length - wideCount) * NARROW_CHARACTER_WIDTH
+    narrowCount * CHARACTER_WIDTHS.narrow +
+    wideCount * CHARACTER_WIDTHS.wide +
+    (text.length - narrowCount - wideCount) * CHARACTER_WIDTHS.regular
   );
 };
 

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {Animated, type NativeScrollEvent} from 'react-native';
 
 import type {Column} from './tableLayout';
@@ -17,6 +17,8 @@ export const useHorizontalScroll = (
 ) => {
   const [scrollX] = useState(() => new Animated.Value(0));
   const [stepIndex, setStepIndex] = useState(0);
+  // The first frame mounts only the visible columns.
+  const overscanWidth = useDeferredValue(OVERSCAN_WIDTH, 0);
 
   const onScroll = useMemo(
     () =>
@@ -32,12 +34,12 @@ export const useHorizontalScroll = (
   );
 
   const mountedColumns = useMemo(() => {
-    const start = stepIndex * STEP_WIDTH - OVERSCAN_WIDTH;
-    const end = stepIndex * STEP_WIDTH + viewportWidth + OVERSCAN_WIDTH;
+    const start = stepIndex * STEP_WIDTH - overscanWidth;
+    const end = stepIndex * STEP_WIDTH + viewportWidth + overscanWidth;
     return columns.filter(
       ({left, width}) => left + width > start && left < end,
     );
-  }, [columns, stepIndex, viewportWidth]);
+  }, [columns, stepIndex, viewportWidth, overscanWidth]);
 
   return {scrollX, onScroll, mountedColumns};
 };
