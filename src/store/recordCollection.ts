@@ -1,4 +1,9 @@
-import {createAction, type Reducer, weakMapMemoize} from '@reduxjs/toolkit';
+import {
+  createAction,
+  type Reducer,
+  type UnknownAction,
+  weakMapMemoize,
+} from '@reduxjs/toolkit';
 import {str as computeCrc32} from 'crc-32';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
@@ -105,6 +110,11 @@ export const createRecordCollection = <StoredRecord>({
     partitionReducers: times(partitionCount, createPartitionReducer),
     putRecords,
     removeRecords,
+    /** Returns the indexes of the partitions that `action` puts to or removes from. */
+    getAffectedIndexes: (action: UnknownAction) =>
+      putRecords.match(action) || removeRecords.match(action)
+        ? Object.keys(action.payload).map(Number)
+        : [],
     findRecord: (state: CollectionState<StoredRecord>, id: string) =>
       state[getPartitionIndex(id)]?.records[id],
     /** Returns the same array until a record changes. */

@@ -1,9 +1,4 @@
-import {
-  combineReducers,
-  createAction,
-  type Reducer,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import {createAction, type Reducer, type UnknownAction} from '@reduxjs/toolkit';
 import {FLUSH, PERSIST, persistReducer, REHYDRATE} from 'redux-persist';
 
 import type {CollectionState, RecordCollection} from '../recordCollection';
@@ -44,27 +39,39 @@ export const persistSlice = <State>(
   ) as Reducer<State>;
 };
 
-const isCollectionAction = (name: string, {type, key}: UnknownAction) =>
-  type === REHYDRATE
-    ? String(key).startsWith(`${name}/`)
-    : type.startsWith(`${name}/`) || BROADCAST_ACTION_TYPES.includes(type);
-
+/**
+ * Unlike `combineReducers`, this passes an action only to the partitions that it
+ * concerns: `persistReducer` copies its state on every action, and startup
+ * dispatches one action per partition.
+ */
 export const persistCollection = <StoredRecord>(
-  {name, partitionReducers}: RecordCollection<StoredRecord>,
+  {name, partitionReducers, getAffectedIndexes}: RecordCollection<StoredRecord>,
   options: PersistOptions,
 ): Reducer<CollectionState<StoredRecord>> => {
-  const reducer = combineReducers(
-    Object.fromEntries(
-      partitionReducers.map((partitionReducer, index) => [
-        index,
-        persistSlice(
-          {name: getPartitionKey(name, index), reducer: partitionReducer},
-          options,
-        ),
-      ]),
-    ),
-  );
-  // `persistReducer` copies its state on every action, in each partition.
-  return (state, action) =>
-    state && !isCollectionAction(name, action) ? state : reducer(state, action);
+  const partitions = partitionReducers.map((reducer, index) => {
+    const key = getPartitionKey(name, index);
+    return {index, key, reducer: persistSlice({name: key, reducer}, options)};
+  });
+
+  const getTargetPartitions = (action: UnknownAction) => {
+    if (BROADCAST_ACTION_TYPES.includes(action.type)) {
+      return partitions;
+    }
+    if (action.type === REHYDRATE) {
+      return partitions.filter(({key}) => key === action.key);
+    }
+    return getAffectedIndexes(action).flatMap(index => partitions[index] ?? []);
+  };
+
+  return (state, action) => {
+    const targets = state ? getTargetPartitions(action) : partitions;
+    if (state && targets.length === 0) {
+      return state;
+    }
+    const nextState = {...state};
+    for (const {index, reducer} of targets) {
+      nextState[index] = reducer(nextState[index], action);
+    }
+    return nextState;
+  };
 };
