@@ -14,6 +14,10 @@ import type {WorkspaceSyncContext} from '../syncContext';
 import type {Batch, BatchSelector} from './batchSelection';
 import {uploadBatch} from './uploadBatch';
 
+// An abandoned request keeps running, and contends with its replacement for the
+// bandwidth and for the documents' locks.
+const MAX_BATCHES_IN_FLIGHT = 2;
+
 interface Backoff {
   failureCount: number;
   nextAttemptAt: number;
@@ -32,6 +36,7 @@ export const createUploadLoop = (
 ) => {
   const backoffs = new Map<string, Backoff>();
   let activeBatch: Batch | null = null;
+  let inFlightCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const setStatus = (status: UploadLoopStatus) =>
@@ -96,7 +101,9 @@ export const createUploadLoop = (
     }
     activeBatch = batch;
     setStatus({isUploading: true, nextAttemptAt: null});
+    inFlightCount += 1;
     const entriesToRetry = await uploadBatch(context, batch);
+    inFlightCount -= 1;
     // An abandoned batch must not continue the loop.
     if (activeBatch === batch) {
       activeBatch = null;
@@ -116,7 +123,9 @@ export const createUploadLoop = (
     resetBackoffs: () => backoffs.clear(),
     /** Stops waiting for the request in flight. A late response still counts. */
     abandonBatch: () => {
-      activeBatch = null;
+      if (inFlightCount < MAX_BATCHES_IN_FLIGHT) {
+        activeBatch = null;
+      }
     },
     stop: () => {
       activeBatch = null;

@@ -167,6 +167,18 @@ describe('resubscription', () => {
     expect(unsubscribeCounts).toEqual([1, 0]);
   });
 
+  it('reopens the shared connection on reconnect', async () => {
+    const resetConnection = jest.spyOn(
+      client.services,
+      'resetSubscriptionConnection',
+    );
+
+    await client.setOnline(false);
+    await client.setOnline(true);
+
+    expect(resetConnection).toHaveBeenCalledTimes(1);
+  });
+
   it('leaves no timer or listener once sync stops', async () => {
     failSubscription(client);
 

@@ -85,6 +85,17 @@ describe('triggers', () => {
     expect(getBatches(client)).toEqual([]);
   });
 
+  it('keeps at most two requests in flight when Retry all is repeated', async () => {
+    const client = await startClient();
+    client.network.intercept('writeCards', stallRequest);
+    await client.addCard();
+
+    setInterval(client.retryAll, 1_000);
+    await advanceTime(14_000);
+
+    expect(getBatches(client)).toHaveLength(2);
+  });
+
   describe.each([
     ['reconnect', reconnectClient],
     ['foreground', client => client.dispatch(resumeSync())],
@@ -164,7 +175,7 @@ describe('batches', () => {
     ]);
   });
 
-  it('all upload although Retry all abandons each before its response', async () => {
+  it('all upload although Retry all repeats faster than the server responds', async () => {
     const client = await startOfflineClient();
     await addCards(client, 45);
     client.network.intercept('writeCards', delayResponse(1_500));
