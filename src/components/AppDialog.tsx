@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Dialog, Portal} from 'react-native-paper';
 import {
   useSafeAreaFrame,
@@ -10,6 +9,8 @@ import {
 import {colors} from '../theme/colors';
 import {radius, spacing} from '../theme/metrics';
 import {AppText} from './AppText';
+import {useHiddenBackground} from './DialogHost';
+import {useKeyboardHeight} from './useKeyboardHeight';
 
 interface Props {
   title: string;
@@ -20,12 +21,12 @@ interface Props {
 
 /**
  * Open for as long as it is rendered. Its children render in a portal, outside
- * the navigator, so they cannot use navigation hooks.
+ * the navigator, so they cannot use navigation hooks. A portal passes props on
+ * one commit late, so the state of a text input must live in a child.
  */
 export const AppDialog = ({title, onDismiss, children}: Props) => {
-  const keyboardHeight = useKeyboardState(keyboard =>
-    keyboard.isVisible ? keyboard.height : 0,
-  );
+  const keyboardHeight = useKeyboardHeight();
+  useHiddenBackground();
   const {top, bottom} = useSafeAreaInsets();
   const maxHeight =
     useSafeAreaFrame().height - top - bottom - keyboardHeight - spacing.xxl;

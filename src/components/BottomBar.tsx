@@ -11,16 +11,19 @@ import {InlineError} from './InlineError';
 interface Props {
   /** Why the main action failed. */
   error?: string | null;
+  /** Shown above the actions. */
+  banner?: ReactNode;
   children: ReactNode;
 }
 
 /** Holds a screen's main action, above the keyboard and the safe area. */
-export const BottomBar = ({error, children}: Props) => {
+export const BottomBar = ({error, banner, children}: Props) => {
   const {bottom} = useSafeAreaInsets();
   return (
     <KeyboardStickyView
       offset={{opened: bottom}}
       style={[styles.bar, {paddingBottom: bottom + spacing.md}]}>
+      {banner}
       <InlineError message={error} />
       <ButtonRow>{children}</ButtonRow>
     </KeyboardStickyView>

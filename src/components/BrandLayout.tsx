@@ -1,14 +1,14 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {DEFAULT_TEAM_COLORS} from '../domain/scoutTeam';
 import {colors} from '../theme/colors';
-import {FOCUSED_INPUT_CLEARANCE, radius, spacing} from '../theme/metrics';
+import {radius, spacing} from '../theme/metrics';
 import {PaletteProvider} from '../theme/PaletteProvider';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {KeyboardScrollView} from './KeyboardScrollView';
 
 interface Props {
   children?: ReactNode;
@@ -18,10 +18,7 @@ interface Props {
 export const BrandLayout = ({children}: Props) => (
   <PaletteProvider {...DEFAULT_TEAM_COLORS}>
     <SafeAreaView style={styles.screen}>
-      <KeyboardAwareScrollView
-        bottomOffset={FOCUSED_INPUT_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
+      <KeyboardScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <View style={styles.logo}>
             <Icon name="robot-industrial" size={56} />
@@ -34,7 +31,7 @@ export const BrandLayout = ({children}: Props) => (
           </AppText>
         </View>
         {children}
-      </KeyboardAwareScrollView>
+      </KeyboardScrollView>
     </SafeAreaView>
   </PaletteProvider>
 );

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {Button as PaperButton} from 'react-native-paper';
 
@@ -5,6 +6,7 @@ import {colors, statusColors} from '../theme/colors';
 import {typography} from '../theme/fonts';
 import {BUTTON_HEIGHT, spacing} from '../theme/metrics';
 import {usePalette} from '../theme/PaletteProvider';
+import {paperTheme} from '../theme/paperTheme';
 import type {TeamPalette} from '../theme/teamPalette';
 import {Icon, type IconName} from './Icon';
 
@@ -35,7 +37,10 @@ const getVariantColors = (palette: TeamPalette) => ({
 
 export type ButtonVariant = keyof ReturnType<typeof getVariantColors>;
 
-const DISABLED_COLORS = {fill: colors.divider, text: colors.secondaryText};
+const DISABLED_COLORS = {
+  fill: paperTheme.colors.surfaceDisabled,
+  text: paperTheme.colors.onSurfaceDisabled,
+};
 
 interface Props {
   label: string;
@@ -49,44 +54,48 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export const Button = ({
-  label,
-  onPress,
-  variant = 'primary',
-  icon,
-  disabled = false,
-  isLoading = false,
-  accessibilityLabel = label,
-  style,
-}: Props) => {
-  const palette = usePalette();
-  const {
-    fill,
-    text,
-    outline = fill,
-  }: ButtonColors = disabled
-    ? DISABLED_COLORS
-    : getVariantColors(palette)[variant];
-  const renderIcon = icon && (() => <Icon name={icon} color={text} />);
+export const Button = memo(
+  ({
+    label,
+    onPress,
+    variant = 'primary',
+    icon,
+    disabled = false,
+    isLoading = false,
+    accessibilityLabel = label,
+    style,
+  }: Props) => {
+    const palette = usePalette();
+    const {
+      fill,
+      text,
+      outline = fill,
+    }: ButtonColors = disabled
+      ? DISABLED_COLORS
+      : getVariantColors(palette)[variant];
+    const renderIcon = icon && (() => <Icon name={icon} color={text} />);
 
-  return (
-    <PaperButton
-      mode="contained"
-      accessibilityLabel={accessibilityLabel}
-      buttonColor={fill}
-      textColor={text}
-      theme={{colors: {surfaceDisabled: fill, onSurfaceDisabled: text}}}
-      icon={renderIcon}
-      disabled={disabled}
-      loading={isLoading}
-      onPress={() => !isLoading && onPress()}
-      style={[styles.button, {borderColor: outline}, style]}
-      contentStyle={styles.content}
-      labelStyle={[styles.label, (icon || isLoading) && styles.labelAfterIcon]}>
-      {label}
-    </PaperButton>
-  );
-};
+    return (
+      <PaperButton
+        mode="contained"
+        accessibilityLabel={accessibilityLabel}
+        buttonColor={fill}
+        textColor={text}
+        icon={renderIcon}
+        disabled={disabled}
+        loading={isLoading}
+        onPress={() => !isLoading && onPress()}
+        style={[styles.button, {borderColor: outline}, style]}
+        contentStyle={styles.content}
+        labelStyle={[
+          styles.label,
+          (icon || isLoading) && styles.labelAfterIcon,
+        ]}>
+        {label}
+      </PaperButton>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   button: {borderRadius: BUTTON_HEIGHT / 2, borderWidth: 1, maxWidth: '100%'},

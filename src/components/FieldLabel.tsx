@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors} from '../theme/colors';
@@ -16,43 +16,45 @@ interface Props {
   isActionHidden?: boolean;
 }
 
-export const FieldLabel = ({
-  label,
-  isRequired = false,
-  hint,
-  isPastLimit = false,
-  action,
-  isActionHidden = false,
-}: Props) => (
-  <View style={styles.row}>
-    <AppText
-      variant="label"
-      aria-label={isRequired ? `${label}, required` : undefined}
-      style={styles.label}>
-      {label}
-      {isRequired && (
-        <AppText variant="label" color={colors.error}>
-          {'\u00A0*'}
-        </AppText>
-      )}
-    </AppText>
-    <View style={[styles.details, isActionHidden && styles.reversedDetails]}>
-      {hint ? (
-        <AppText
-          variant="secondary"
-          color={isPastLimit ? colors.error : undefined}>
-          {hint}
-        </AppText>
-      ) : null}
-      {action ? (
-        <View
-          aria-hidden={isActionHidden}
-          style={isActionHidden && styles.hiddenAction}>
-          {action}
-        </View>
-      ) : null}
+export const FieldLabel = memo(
+  ({
+    label,
+    isRequired = false,
+    hint,
+    isPastLimit = false,
+    action,
+    isActionHidden = false,
+  }: Props) => (
+    <View style={styles.row}>
+      <AppText
+        variant="label"
+        aria-label={isRequired ? `${label}, required` : undefined}
+        style={styles.label}>
+        {label}
+        {isRequired && (
+          <AppText variant="label" color={colors.error}>
+            {'\u00A0*'}
+          </AppText>
+        )}
+      </AppText>
+      <View style={[styles.details, isActionHidden && styles.reversedDetails]}>
+        {hint ? (
+          <AppText
+            variant="secondary"
+            color={isPastLimit ? colors.error : undefined}>
+            {hint}
+          </AppText>
+        ) : null}
+        {action ? (
+          <View
+            aria-hidden={isActionHidden}
+            style={isActionHidden && styles.hiddenAction}>
+            {action}
+          </View>
+        ) : null}
+      </View>
     </View>
-  </View>
+  ),
 );
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {radius, spacing} from '../theme/metrics';
 import {BottomInset} from './BottomInset';
+import {KeyboardScrollView} from './KeyboardScrollView';
 import {PanelSegment} from './PanelSegment';
 
 // By default FlashList keeps the first visible row in place, which would scroll
@@ -63,7 +64,7 @@ export const ScreenList = <Item,>({
         </View>
       )}
       maintainVisibleContentPosition={POSITION_MAINTENANCE}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={KeyboardScrollView}
       keyboardDismissMode="on-drag"
       refreshing={isRefreshing}
       onRefresh={onRefresh}

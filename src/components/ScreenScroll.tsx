@@ -1,12 +1,10 @@
 import type {ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 
-import {FOCUSED_INPUT_CLEARANCE, radius, spacing} from '../theme/metrics';
+import {radius, spacing} from '../theme/metrics';
 import {BottomInset} from './BottomInset';
+import {KeyboardScrollView} from './KeyboardScrollView';
 
 interface Props {
   ref?: Ref<KeyboardAwareScrollViewRef>;
@@ -17,20 +15,14 @@ interface Props {
 
 /** The scrolling body of a `ScreenLayout`. It spaces its children. */
 export const ScreenScroll = ({ref, band, children}: Props) => (
-  <KeyboardAwareScrollView
-    ref={ref}
-    bottomOffset={FOCUSED_INPUT_CLEARANCE}
-    // Otherwise closing the keyboard undoes a scroll to an invalid field.
-    disableScrollOnKeyboardHide
-    // A bounce would pull the band away from the header.
-    bounces={!band}
-    keyboardShouldPersistTaps="handled">
+  // A bounce would pull the band away from the header.
+  <KeyboardScrollView ref={ref} bounces={!band}>
     {band}
     <View style={[styles.content, !band && styles.contentWithoutBand]}>
       {children}
     </View>
     <BottomInset />
-  </KeyboardAwareScrollView>
+  </KeyboardScrollView>
 );
 
 const styles = StyleSheet.create({

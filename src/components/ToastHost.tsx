@@ -9,6 +9,7 @@ import {getErrorMessage} from '../services/errorMessages';
 import {statusColors, type StatusTone} from '../theme/colors';
 import {BOTTOM_BAR_HEIGHT, radius, spacing} from '../theme/metrics';
 import {Banner} from './Banner';
+import {useKeyboardHeight} from './useKeyboardHeight';
 
 const SUCCESS_DURATION_MS = 2500;
 const DEFAULT_DURATION_MS = 6000;
@@ -37,16 +38,21 @@ const toastConfig: ToastConfig = {
 };
 
 /** Shows toasts above the bottom bar. A tap passes through them. */
-export const ToastHost = () => (
-  <View style={[StyleSheet.absoluteFill, styles.host]}>
-    <Toast
-      config={toastConfig}
-      type="banner"
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_BAR_HEIGHT + spacing.md}
-    />
-  </View>
-);
+export const ToastHost = () => {
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
+      <Toast
+        config={toastConfig}
+        type="banner"
+        position="bottom"
+        // The library avoids the keyboard only on iOS.
+        avoidKeyboard={false}
+        bottomOffset={bottomInset + BOTTOM_BAR_HEIGHT + spacing.md}
+      />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   host: {pointerEvents: 'none'},

@@ -39,6 +39,8 @@ export interface ScoutCard extends WorkspaceRecord {
 export interface CardDraft extends Omit<ScoutCard, 'deleted'> {
   /** True when the editor was opened on a card that the server had stored. */
   existsOnServer: boolean;
+  /** The `updatedAt` of the saved card that is being edited; null for a new card. */
+  baseUpdatedAt: number | null;
 }
 
 const isStorableAnswer = (answer: unknown) => {

@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {getErrorMessage} from '../services/errorMessages';
 
@@ -27,12 +28,14 @@ export const useAsyncAction = <Args extends unknown[]>(
     setRunning(false);
   };
 
+  const run = useLatestCallback((...args: Args) => {
+    if (!isRunningRef.current) {
+      void runAction(args);
+    }
+  });
+
   return {
-    run: (...args: Args) => {
-      if (!isRunningRef.current) {
-        void runAction(args);
-      }
-    },
+    run,
     isRunning,
     error,
     errorMessage: error ? getErrorMessage(error) : null,

@@ -1,9 +1,9 @@
 import {NavigationContainer} from '@react-navigation/native';
 import type {ComponentType} from 'react';
 import useAppState from 'react-native-appstate-hook';
-import {Portal} from 'react-native-paper';
 
 import {BrandLayout} from '../components/BrandLayout';
+import {DialogHost} from '../components/DialogHost';
 import {useAppDispatch, useAppSelector} from '../hooks/storeHooks';
 import {OwnerConflictScreen} from '../screens/OwnerConflict/OwnerConflictScreen';
 import {ProfileLoadingScreen} from '../screens/ProfileLoading/ProfileLoadingScreen';
@@ -39,12 +39,12 @@ export const Navigation = () => {
   return (
     <PaletteProvider {...teamColors}>
       {/* Dialogs render here, inside the store and the palette. */}
-      <Portal.Host>
+      <DialogHost>
         {/* The key discards the screens of the previous user or workspace. */}
         <NavigationContainer key={`${stage}/${scoutTeamId}`}>
           <StageComponent />
         </NavigationContainer>
-      </Portal.Host>
+      </DialogHost>
     </PaletteProvider>
   );
 };

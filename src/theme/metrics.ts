@@ -5,6 +5,3 @@ export const radius = {tile: 16, header: 20, panel: 24, pill: 999};
 export const TOUCH_TARGET_SIZE = 48;
 export const BUTTON_HEIGHT = 52;
 export const BOTTOM_BAR_HEIGHT = BUTTON_HEIGHT + 2 * spacing.md;
-
-/** The space between a focused input and the keyboard: a message and a button fit. */
-export const FOCUSED_INPUT_CLEARANCE = BOTTOM_BAR_HEIGHT + 2 * spacing.xl;

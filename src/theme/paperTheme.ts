@@ -8,6 +8,8 @@ export const paperTheme: MD3Theme = {
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.text,
+    surfaceDisabled: colors.divider,
+    onSurfaceDisabled: colors.secondaryText,
     backdrop: 'rgba(23, 26, 33, 0.6)',
   },
   // Each Poppins weight is its own family, so no weight may be synthesized.

@@ -64,6 +64,31 @@ describe('a saved card', () => {
     },
   );
 
+  it('is not uploaded again when saved without a change', async () => {
+    const {server, card} = await openScoutCard(SCOUT);
+    await pressControl('Edit card');
+    await pressControl('Save');
+
+    expect(server.cards.list()).toEqual([card]);
+  });
+
+  it.each([
+    ['changed', {values: {points: 40}}],
+    ['deleted', {deleted: true}],
+  ])('warns in its editor once it was %s elsewhere', async (verb, changes) => {
+    const {server, card} = await openScoutCard(SCOUT);
+    await pressControl('Edit card');
+    await applyChange(() =>
+      server.cards.put({...card, ...changes, updatedAt: card.updatedAt + 1}),
+    );
+
+    expect(
+      screen.getByText(`This card was ${verb} after you started.`, {
+        exact: false,
+      }),
+    ).toBeVisible();
+  });
+
   it('shows the answer of an archived field', async () => {
     const {server} = await openScoutCard(SCOUT);
     await applyChange(() => server.publishTemplate(archiveField('climb')));

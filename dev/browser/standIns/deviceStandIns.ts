@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+
 import {createStorage} from '../../../src/services/device/storage';
 import type {DeviceServices} from '../../../src/services/deviceServices';
 import {connectivity} from './connectivity';
@@ -14,11 +16,7 @@ export const deviceStandIns: DeviceServices = {
   photoPicker,
   photoFiles,
   sharing,
-  haptics: {
-    playSelection: () => console.debug('Haptics: selection'),
-    playSuccess: () => console.debug('Haptics: success'),
-    playError: () => console.debug('Haptics: error'),
-  },
+  haptics: {playSelection: noop, playSuccess: noop, playError: noop},
   crashReporter: {
     reportUncaughtError: error => console.error('Uncaught error:', error),
     reportSyncFailure: failure => console.info('Sync failure:', failure),

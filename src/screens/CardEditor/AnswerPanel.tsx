@@ -1,5 +1,5 @@
-import {type ComponentType, memo, type Ref} from 'react';
-import {StyleSheet, type View} from 'react-native';
+import {type ComponentType, memo, useCallback, useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {FieldLabel} from '../../components/FieldLabel';
 import {InlineError} from '../../components/InlineError';
@@ -56,7 +56,6 @@ const getHintProps = (field: FieldDef, answer: Answer | undefined) => {
 };
 
 interface Props {
-  ref?: Ref<View>;
   field: FieldDef;
   answer: Answer | undefined;
   error: string | undefined;
@@ -64,49 +63,56 @@ interface Props {
 }
 
 /** Memoized, so that a tap renders one field however many the card has. */
-export const AnswerPanel = memo(
-  ({ref, field, answer, error, onChange}: Props) => {
-    const {haptics} = useServices();
-    const InputComponent = INPUT_COMPONENTS[field.type];
+export const AnswerPanel = memo(({field, answer, error, onChange}: Props) => {
+  const {haptics} = useServices();
+  const InputComponent = INPUT_COMPONENTS[field.type];
+  const hasAnswer = isAnswered(answer);
 
-    const selectAnswer = (selectedAnswer: Answer | undefined) => {
+  const selectAnswer = useCallback(
+    (selectedAnswer: Answer | undefined) => {
       haptics.playSelection();
       onChange(field, selectedAnswer);
-    };
+    },
+    [field, haptics, onChange],
+  );
 
-    return (
-      <Panel
-        ref={ref}
-        testID={`field-${field.id}`}
-        style={[styles.panel, error !== undefined && styles.invalidPanel]}>
-        <FieldLabel
-          label={field.label}
-          isRequired={field.required}
-          {...getHintProps(field, answer)}
-          isActionHidden={!isAnswered(answer)}
-          action={
-            <TextButton
-              disabled={!isAnswered(answer)}
-              label="Clear"
-              accessibilityLabel={`Clear ${field.label}`}
-              onPress={() => selectAnswer(undefined)}
-            />
-          }
-        />
-        <InputComponent
-          field={field}
-          answer={answer}
-          onChange={typedAnswer => onChange(field, typedAnswer)}
-          onSelect={selectAnswer}
-        />
-        <InlineError message={error} />
-      </Panel>
-    );
-  },
-);
+  const clearButton = useMemo(
+    () => (
+      <TextButton
+        label="Clear"
+        accessibilityLabel={`Clear ${field.label}`}
+        disabled={!hasAnswer}
+        onPress={() => selectAnswer(undefined)}
+      />
+    ),
+    [field, hasAnswer, selectAnswer],
+  );
+
+  return (
+    <Panel
+      testID={`field-${field.id}`}
+      style={[styles.panel, error !== undefined && styles.invalidPanel]}>
+      <FieldLabel
+        label={field.label}
+        isRequired={field.required}
+        {...getHintProps(field, answer)}
+        isActionHidden={!hasAnswer}
+        action={clearButton}
+      />
+      <InputComponent
+        field={field}
+        answer={answer}
+        onChange={typedAnswer => onChange(field, typedAnswer)}
+        onSelect={selectAnswer}
+      />
+      <InlineError message={error} />
+    </Panel>
+  );
+});
 
 const styles = StyleSheet.create({
   panel: {
+    marginBottom: spacing.sm,
     padding: spacing.lg - BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.white,

@@ -1,8 +1,6 @@
 import omit from 'lodash/omit';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 
-import {Button} from '../../components/Button';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {showToast} from '../../components/ToastHost';
 import {validateCardValues} from '../../domain/cardValidation';
 import {
@@ -15,29 +13,24 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useServices} from '../../hooks/useServices';
 import {selectLatestTemplate} from '../../store/fieldTemplates/fieldTemplates.selectors';
-import {discardDraft} from '../../store/scoutCards/cardDrafts.thunks';
+import {
+  discardDraft,
+  submitDraft,
+} from '../../store/scoutCards/cardDrafts.thunks';
 import {selectDraft} from '../../store/scoutCards/scoutCards.selectors';
-import {saveCard} from '../../store/scoutCards/scoutCards.thunks';
 import {CardFormFields} from './CardFormFields';
+import {DiscardDraftButton} from './DiscardDraftButton';
+import {OutdatedEditBanner} from './OutdatedEditBanner';
 import {SaveBar} from './SaveBar';
 import {useCardForm} from './useCardForm';
 import {useDraftAutosave} from './useDraftAutosave';
 
-const DISCARD_TEXTS = {
-  newCard: {
-    label: 'Discard draft',
-    message: 'The answers on this card will be deleted.',
-  },
-  edit: {label: 'Discard changes', message: 'The saved card stays as it was.'},
-};
-
 interface Props {
   initialDraft: CardDraft;
   template: FieldTemplate;
-  isEdit: boolean;
 }
 
-export const CardEditor = ({initialDraft, template, isEdit}: Props) => {
+export const CardEditor = ({initialDraft, template}: Props) => {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {haptics} = useServices();
@@ -47,7 +40,6 @@ export const CardEditor = ({initialDraft, template, isEdit}: Props) => {
   const latestTemplate = useAppSelector(selectLatestTemplate);
   // A publish must not remove a field while the scout is filling it in.
   const [fields] = useState(() => getEditableFields(template, latestTemplate));
-  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
 
   const closeEditor = () => navigation.isFocused() && navigation.goBack();
 
@@ -58,7 +50,7 @@ export const CardEditor = ({initialDraft, template, isEdit}: Props) => {
       Object.keys(validateCardValues(template.fields, values)),
     );
     await autosave.finalizeDraft(() =>
-      dispatch(saveCard({...initialDraft, values: validValues})),
+      dispatch(submitDraft({...initialDraft, values: validValues})),
     );
     haptics.playSuccess();
     showToast('success', 'Card saved');
@@ -77,39 +69,30 @@ export const CardEditor = ({initialDraft, template, isEdit}: Props) => {
     closeEditor();
   });
 
-  const discardTexts = isEdit ? DISCARD_TEXTS.edit : DISCARD_TEXTS.newCard;
+  const isEdit = initialDraft.baseUpdatedAt !== null;
+  const footer = useMemo(
+    () => <DiscardDraftButton isEdit={isEdit} onDiscard={discard.run} />,
+    [isEdit, discard.run],
+  );
+  const banner = useMemo(
+    () => <OutdatedEditBanner draft={initialDraft} />,
+    [initialDraft],
+  );
 
   return (
     <>
-      <CardFormFields
-        form={form}
-        footer={
-          <Button
-            label={discardTexts.label}
-            icon="trash-can-outline"
-            variant="destructiveTonal"
-            onPress={() => setConfirmingDiscard(true)}
-          />
-        }
-      />
+      <CardFormFields form={form} footer={footer} />
       <SaveBar
         form={form}
         status={
           hasDraft && autosave.isStored ? 'Draft saved' : 'Autosave is on'
         }
-        error={save.errorMessage ?? autosave.errorMessage}
+        error={
+          save.errorMessage ?? discard.errorMessage ?? autosave.errorMessage
+        }
+        banner={banner}
         onSave={save.run}
       />
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={`${discardTexts.label}?`}
-          message={discardTexts.message}
-          confirmLabel="Discard"
-          error={discard.errorMessage}
-          onConfirm={discard.run}
-          onCancel={() => setConfirmingDiscard(false)}
-        />
-      )}
     </>
   );
 };

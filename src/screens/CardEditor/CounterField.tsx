@@ -1,17 +1,17 @@
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Platform, StyleSheet, TextInput, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
-import {Icon} from '../../components/Icon';
 import {SIGNED_NUMBER_KEYBOARD} from '../../components/Input';
-import {Touchable} from '../../components/Touchable';
 import {parseCounterText, stepCounter} from '../../domain/counterAnswer';
 import {getCounterRange} from '../../domain/fieldTemplate';
 import {colors} from '../../theme/colors';
 import {typography} from '../../theme/fonts';
 import {radius, spacing} from '../../theme/metrics';
-import {usePalette} from '../../theme/PaletteProvider';
 import type {AnswerInputProps} from './answerInput';
+import {StepButton} from './StepButton';
 
 const CONTROL_HEIGHT = 56;
+const MAX_FONT_SCALE = 1.2;
 const TEXT_MAX_LENGTH = 9;
 
 export const CounterField = ({
@@ -20,19 +20,13 @@ export const CounterField = ({
   onChange,
   onSelect,
 }: AnswerInputProps) => {
-  const {primary, primaryOutline, onPrimary, primaryTint, primaryText} =
-    usePalette();
+  const stepAnswer = useLatestCallback((step: 1 | -1) =>
+    onSelect(stepCounter(field, answer, step)),
+  );
+
   return (
     <View style={styles.row}>
-      <Touchable
-        aria-label={`Decrease ${field.label}`}
-        onPress={() => onSelect(stepCounter(field, answer, -1))}
-        style={[
-          styles.stepButton,
-          {backgroundColor: primaryTint, borderColor: primaryTint},
-        ]}>
-        <Icon name="minus" size={28} color={primaryText} />
-      </Touchable>
+      <StepButton fieldLabel={field.label} step={-1} onStep={stepAnswer} />
       <TextInput
         aria-label={field.label}
         value={String(answer ?? '')}
@@ -45,40 +39,31 @@ export const CounterField = ({
         returnKeyType="done"
         maxLength={TEXT_MAX_LENGTH}
         selectTextOnFocus
+        // Android does not scroll a list from a centred single-line input.
+        multiline={Platform.OS === 'android'}
+        submitBehavior="blurAndSubmit"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, answer === undefined && styles.blankInput]}
       />
-      <Touchable
-        aria-label={`Increase ${field.label}`}
-        onPress={() => onSelect(stepCounter(field, answer, 1))}
-        style={[
-          styles.stepButton,
-          {backgroundColor: primary, borderColor: primaryOutline},
-        ]}>
-        <Icon name="plus" size={28} color={onPrimary} />
-      </Touchable>
+      <StepButton fieldLabel={field.label} step={1} onStep={stepAnswer} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md},
-  stepButton: {
-    width: 80,
-    minHeight: CONTROL_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 1,
-  },
   input: {
     flex: 1,
     minWidth: 0,
+    // Fixed, because Android selects the whole text again after a resize.
+    height: CONTROL_HEIGHT,
     padding: 0,
     borderRadius: radius.tile,
     fontFamily: typography.display.fontFamily,
     fontSize: typography.display.fontSize,
     includeFontPadding: false,
     textAlign: 'center',
+    textAlignVertical: 'center',
     color: colors.text,
   },
   blankInput: {

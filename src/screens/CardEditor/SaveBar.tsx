@@ -1,3 +1,4 @@
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
@@ -15,24 +16,27 @@ interface Props {
   status: string;
   label?: string;
   error?: string | null;
+  banner?: ReactNode;
   onSave: () => void;
 }
 
-export const SaveBar = ({
-  form,
-  status,
-  label = 'Save',
-  error,
-  onSave,
-}: Props) => {
-  const errorCount = Object.keys(form.errors).length;
-  return (
-    <BottomBar error={error}>
+type BarProps = Omit<Props, 'form'> & {progress: string; errorCount: number};
+
+// Most taps change none of these props.
+const MemoizedBar = memo(
+  ({
+    progress,
+    errorCount,
+    status,
+    label = 'Save',
+    error,
+    banner,
+    onSave,
+  }: BarProps) => (
+    <BottomBar error={error} banner={banner}>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="label">
-            {formatAnswerProgress(form.fields, form.values)}
-          </AppText>
+          <AppText variant="label">{progress}</AppText>
           <AppText
             variant="secondary"
             color={errorCount > 0 ? colors.error : undefined}>
@@ -44,8 +48,16 @@ export const SaveBar = ({
         <Button label={label} onPress={onSave} style={styles.button} />
       </View>
     </BottomBar>
-  );
-};
+  ),
+);
+
+export const SaveBar = ({form, ...barProps}: Props) => (
+  <MemoizedBar
+    {...barProps}
+    progress={formatAnswerProgress(form.fields, form.values)}
+    errorCount={Object.keys(form.errors).length}
+  />
+);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},

@@ -1,13 +1,15 @@
+import type {FlashListRef} from '@shopify/flash-list';
 import {useFormik} from 'formik';
-import noop from 'lodash/noop';
-import {createRef, useCallback, useMemo, useRef} from 'react';
-import {Keyboard, type View} from 'react-native';
-import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
+import {useCallback, useRef} from 'react';
+import {Keyboard} from 'react-native';
 
 import {validateAnswer, validateCardValues} from '../../domain/cardValidation';
 import type {FieldDef} from '../../domain/fieldTemplate';
 import type {Answer, CardValues} from '../../domain/scoutCard';
 import {useServices} from '../../hooks/useServices';
+import {radius, spacing} from '../../theme/metrics';
+
+export const LIST_TOP_INSET = radius.header + spacing.md;
 
 interface CardFormOptions {
   fields: FieldDef[];
@@ -49,22 +51,7 @@ export const useCardForm = ({
   );
 
   const {haptics} = useServices();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const listRef = useRef<View>(null);
-  const fieldRefs = useMemo(
-    () => fields.map(() => createRef<View>()),
-    [fields],
-  );
-
-  const revealField = (index: number) => {
-    if (listRef.current) {
-      fieldRefs[index]?.current?.measureLayout(
-        listRef.current,
-        (_x, y) => scrollRef.current?.scrollTo({y}),
-        noop,
-      );
-    }
-  };
+  const listRef = useRef<FlashListRef<FieldDef>>(null);
 
   const submit = async () => {
     Keyboard.dismiss();
@@ -74,7 +61,11 @@ export const useCardForm = ({
     await submitForm();
     if (invalidIndex >= 0) {
       haptics.playError();
-      revealField(invalidIndex);
+      void listRef.current?.scrollToIndex({
+        index: invalidIndex,
+        viewOffset: -LIST_TOP_INSET,
+        animated: true,
+      });
     }
   };
 
@@ -84,9 +75,7 @@ export const useCardForm = ({
     errors,
     changeAnswer,
     submit,
-    scrollRef,
     listRef,
-    fieldRefs,
   };
 };
 

@@ -1,5 +1,6 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import useAppState from 'react-native-appstate-hook';
+import useLatestCallback from 'use-latest-callback';
 
 import {showToast} from '../../components/ToastHost';
 import type {CardDraft, CardValues} from '../../domain/scoutCard';
@@ -19,30 +20,28 @@ export const useDraftAutosave = (
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const finalizedValuesRef = useRef<CardValues | null>(null);
 
-  const writeDraft = (
-    onFailure: (message: string) => void = setErrorMessage,
-  ) => {
-    if (values === storedValues || values === finalizedValuesRef.current) {
-      return;
-    }
-    dispatch(saveDraft({...initialDraft, values})).then(
-      () => {
-        setStoredValues(values);
-        setErrorMessage(null);
-      },
-      (error: unknown) => onFailure(getErrorMessage(error)),
-    );
-  };
-
-  const writeLatestDraft = useEffectEvent(writeDraft);
+  const writeDraft = useLatestCallback(
+    (onFailure: (message: string) => void = setErrorMessage) => {
+      if (values === storedValues || values === finalizedValuesRef.current) {
+        return;
+      }
+      dispatch(saveDraft({...initialDraft, values})).then(
+        () => {
+          setStoredValues(values);
+          setErrorMessage(null);
+        },
+        (error: unknown) => onFailure(getErrorMessage(error)),
+      );
+    },
+  );
 
   useEffect(() => {
-    const timer = setInterval(() => writeLatestDraft(), AUTOSAVE_INTERVAL_MS);
+    const timer = setInterval(() => writeDraft(), AUTOSAVE_INTERVAL_MS);
     return () => {
       clearInterval(timer);
-      writeLatestDraft(message => showToast('error', message));
+      writeDraft(message => showToast('error', message));
     };
-  }, []);
+  }, [writeDraft]);
 
   useAppState({onChange: appState => appState !== 'active' && writeDraft()});
 

@@ -1,3 +1,5 @@
+import {useEffect, useState} from 'react';
+
 import {AppDialog} from '../../components/AppDialog';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -15,7 +17,11 @@ interface Props {
   onClose: () => void;
 }
 
-export const DisplayNameDialog = ({currentName, onClose}: Props) => {
+interface FormProps extends Props {
+  onDirtyChange: (isDirty: boolean) => void;
+}
+
+const DisplayNameForm = ({currentName, onClose, onDirtyChange}: FormProps) => {
   const dispatch = useAppDispatch();
   const {values, getFieldProps, submit, submission} = useSchemaForm({
     initialValues: {displayName: currentName},
@@ -28,15 +34,11 @@ export const DisplayNameDialog = ({currentName, onClose}: Props) => {
     },
   });
 
-  // A stray tap outside the dialog must not discard a typed name.
-  const closeIfUnchanged = () => {
-    if (values.displayName === currentName) {
-      onClose();
-    }
-  };
+  const isDirty = values.displayName !== currentName;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   return (
-    <AppDialog title="Change your name" onDismiss={closeIfUnchanged}>
+    <>
       <DisplayNameField
         {...getFieldProps('displayName')}
         autoFocus
@@ -53,6 +55,20 @@ export const DisplayNameDialog = ({currentName, onClose}: Props) => {
           onPress={submit}
         />
       </ButtonRow>
+    </>
+  );
+};
+
+export const DisplayNameDialog = ({currentName, onClose}: Props) => {
+  const [isDirty, setDirty] = useState(false);
+  return (
+    // A stray tap outside the dialog must not discard a typed name.
+    <AppDialog title="Change your name" onDismiss={() => !isDirty && onClose()}>
+      <DisplayNameForm
+        currentName={currentName}
+        onClose={onClose}
+        onDirtyChange={setDirty}
+      />
     </AppDialog>
   );
 };

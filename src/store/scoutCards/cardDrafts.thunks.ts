@@ -16,6 +16,7 @@ import {
   selectSavedCard,
 } from './scoutCards.selectors';
 import {cardDrafts} from './scoutCards.slice';
+import {saveCard} from './scoutCards.thunks';
 
 interface DraftTarget {
   eventKey: string;
@@ -29,7 +30,11 @@ const copySavedCard = (state: RootState, cardId: string): CardDraft | null => {
     return null;
   }
   const {deleted, ...card} = savedCard;
-  return {...card, existsOnServer: Boolean(selectCachedCard(state, cardId))};
+  return {
+    ...card,
+    existsOnServer: Boolean(selectCachedCard(state, cardId)),
+    baseUpdatedAt: card.updatedAt,
+  };
 };
 
 const hasChanges = (state: RootState, draft: CardDraft) =>
@@ -68,6 +73,7 @@ export const prepareDraft =
       createdAt,
       updatedAt: createdAt,
       existsOnServer: false,
+      baseUpdatedAt: null,
     };
   };
 
@@ -115,6 +121,20 @@ export const saveDraft =
     );
     dispatch(cardDrafts.putRecords([{...draft, updatedAt}]));
     await persistence.confirmWrites(cardDrafts);
+  };
+
+/**
+ * Saves `draft` as a card. An edit without changes is dropped instead: its new
+ * `updatedAt` would revert an edit that this device has not received yet.
+ */
+export const submitDraft =
+  (draft: CardDraft): AppThunk =>
+  (dispatch, getState) => {
+    const isUnchangedEdit =
+      draft.baseUpdatedAt ===
+        selectSavedCard(getState(), draft.id)?.updatedAt &&
+      !hasChanges(getState(), draft);
+    return dispatch(isUnchangedEdit ? discardDraft(draft.id) : saveCard(draft));
   };
 
 /** Removes each draft that Save had replaced when the process ended. */

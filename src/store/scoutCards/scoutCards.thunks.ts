@@ -33,7 +33,7 @@ const enqueueCard =
   };
 
 /** Resolves once the card is stored as pending. The caller validates `values`. */
-export const saveCard = ({existsOnServer, ...card}: CardDraft) =>
+export const saveCard = ({existsOnServer, baseUpdatedAt, ...card}: CardDraft) =>
   enqueueCard(
     {...card, values: normalizeCardValues(card.values), deleted: false},
     {existsOnServer},

@@ -29,7 +29,10 @@ export const setAppState = (status: AppStateStatus) =>
   );
 
 export const renderApp = async (services: FakeServices) => {
-  render(<App services={services} />);
+  // On a phone, text outside a Text component is an error.
+  render(<App services={services} />, {
+    unstable_validateStringsRenderedWithinText: true,
+  });
   // The store opens, and then sync starts.
   await advanceTime();
   await advanceTime();

@@ -27,7 +27,7 @@ interface Props {
   onClose: () => void;
 }
 
-export const ColorPickerDialog = ({
+const ColorPickerForm = ({
   teamName,
   teamColors,
   colorKey,
@@ -65,7 +65,7 @@ export const ColorPickerDialog = ({
   };
 
   return (
-    <AppDialog title={`${COLOR_LABELS[colorKey]} colour`} onDismiss={onClose}>
+    <>
       <View style={styles.preview}>
         <ColorPreview teamName={teamName} teamColors={previewColors} />
         {/* Always one chip, so that the dialog never moves during a drag. */}
@@ -105,9 +105,17 @@ export const ColorPickerDialog = ({
         <Button label="Cancel" variant="outlined" onPress={onClose} />
         <Button label="Done" onPress={form.submit} />
       </ButtonRow>
-    </AppDialog>
+    </>
   );
 };
+
+export const ColorPickerDialog = (props: Props) => (
+  <AppDialog
+    title={`${COLOR_LABELS[props.colorKey]} colour`}
+    onDismiss={props.onClose}>
+    <ColorPickerForm {...props} />
+  </AppDialog>
+);
 
 const styles = StyleSheet.create({
   preview: {gap: spacing.sm},
