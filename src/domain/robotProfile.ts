@@ -38,7 +38,8 @@ export const getRobotProfileId = (
 
 /**
  * Returns the profile after `edit`. The later `updatedAt` wins. When `edit` was
- * not based on `stored`, the losing notes are added to `conflictingNotes`.
+ * not based on `stored`, the losing notes are added to `conflictingNotes`, and
+ * the losing drivetrain replaces an empty one.
  */
 export const applyRobotProfileEdit = (
   stored: RobotProfile | undefined,
@@ -54,7 +55,11 @@ export const applyRobotProfileEdit = (
     ...difference(stored.conflictingNotes, resolvedNotes),
     ...(isConcurrent ? [loser.notes] : []),
   ]).filter(notes => notes !== '' && notes !== winner.notes);
-  return {...winner, conflictingNotes};
+  const drivetrain =
+    isConcurrent && winner.drivetrain === ''
+      ? loser.drivetrain
+      : winner.drivetrain;
+  return {...winner, drivetrain, conflictingNotes};
 };
 
 const notesSchema = createTextSchema(ROBOT_NOTES_MAX_LENGTH).defined();

@@ -7,16 +7,17 @@ import type {SyncContext} from '../syncContext';
 import type {Acknowledgement} from './acknowledgement';
 
 /**
- * A losing edit adds its notes without changing `updatedAt`, so on a tie either
- * the response or the subscription's copy can be the newer one.
+ * A losing edit adds its notes and drivetrain without changing `updatedAt`, so on
+ * a tie either the response or the subscription's copy can be the newer one.
  */
-const mergeConflictingNotes = (
+const mergeLosingEdits = (
   profile: RobotProfile,
   cachedProfile: RobotProfile | undefined,
 ): RobotProfile =>
   cachedProfile?.updatedAt === profile.updatedAt
     ? {
         ...profile,
+        drivetrain: profile.drivetrain || cachedProfile.drivetrain,
         conflictingNotes: union(
           cachedProfile.conflictingNotes,
           profile.conflictingNotes,
@@ -35,13 +36,15 @@ export const sendRobotProfile = async (
     getState().robotProfiles,
     edit.id,
   );
+  const isFullyMerged =
+    edit.notes === '' && edit.drivetrain === profile.drivetrain;
   return {
     cache: robotProfileCache,
     cacheUpdate: robotProfileCache.putRecords([
-      mergeConflictingNotes(profile, cachedProfile),
+      mergeLosingEdits(profile, cachedProfile),
     ]),
     conflictNotice:
-      profile.updatedAt > edit.updatedAt
+      profile.updatedAt > edit.updatedAt && !isFullyMerged
         ? `A newer edit replaced yours on team ${edit.teamNumber}'s robot. Your notes are kept beside it.`
         : undefined,
   };

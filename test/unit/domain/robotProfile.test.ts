@@ -89,6 +89,28 @@ describe('applyRobotProfileEdit', () => {
     expect(applyConcurrentEdit({notes, updatedAt: 99})).toEqual(STORED_PROFILE);
   });
 
+  it.each([
+    ['stored', 'Tank', {drivetrain: '', updatedAt: 101}],
+    ['edited', '', {drivetrain: 'Tank', updatedAt: 99}],
+  ])(
+    'keeps the %s drivetrain when a concurrent winner has none',
+    (_description, drivetrain, overrides) => {
+      const profile = applyRobotProfileEdit(
+        {...STORED_PROFILE, drivetrain},
+        createEdit({baseUpdatedAt: null, ...overrides}),
+      );
+
+      expect(profile.drivetrain).toBe('Tank');
+    },
+  );
+
+  it('clears the drivetrain when the edit is based on it', () => {
+    expect(
+      applyRobotProfileEdit(STORED_PROFILE, createEdit({drivetrain: ''}))
+        .drivetrain,
+    ).toBe('');
+  });
+
   it('removes only the conflicting notes that the editor displayed', () => {
     const profile = applyRobotProfileEdit(
       {...STORED_PROFILE, conflictingNotes: ['displayed', 'not displayed']},
