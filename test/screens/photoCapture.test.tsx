@@ -181,6 +181,17 @@ describe('the limit of 30 photos', () => {
     expect(server.photos.list()).toHaveLength(30);
   });
 
+  it('does not count a failed photo', async () => {
+    await putServerPhotos(server, 29);
+    services.photoStore.refuseUploads();
+    await saveNewPhoto();
+
+    await pressControl('Add photo');
+
+    expect(screen.getByText(/29\sof\s30/)).toBeVisible();
+    expect(screen.getByText('Take photo')).toBeVisible();
+  });
+
   it('prevents the capture of a 31st photo', async () => {
     await putServerPhotos(server, 30);
 

@@ -9,6 +9,7 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {FAILURE_MESSAGES} from '../../services/errorMessages';
 import {selectTeam} from '../../store/directory/directory.selectors';
 import {selectTeamPhotos} from '../../store/photos/photos.selectors';
+import {selectSyncState} from '../../store/syncQueue/syncQueue.selectors';
 import type {ScreenProps} from '../../types/navigation';
 import {formatTeamTitle, joinDetails} from '../../utils/text';
 import {DiscardChangesGuard} from '../shared/DiscardChangesGuard';
@@ -24,16 +25,21 @@ export const PhotoCaptureScreen = ({
   route: {params},
 }: ScreenProps<'PhotoCapture'>) => {
   const team = useAppSelector(state => selectTeam(state, params.teamNumber));
-  const photos = useAppSelector(state =>
-    selectTeamPhotos(state, params.season, params.teamNumber),
-  );
   const picker = usePhotoPicker();
   const {pickedPhoto} = picker;
   const {form, isSaved} = usePhotoForm(params, pickedPhoto);
   const save = useAsyncAction(form.submitForm);
 
-  // `photos` includes the pick from Save until the screen has closed.
-  const photoCount = photos.filter(({id}) => id !== pickedPhoto?.id).length;
+  // The server does not count a failed photo. The pick is among the team's
+  // photos from Save until the screen has closed.
+  const photoCount = useAppSelector(
+    state =>
+      selectTeamPhotos(state, params.season, params.teamNumber).filter(
+        ({id}) =>
+          id !== pickedPhoto?.id &&
+          selectSyncState(state, 'photo', id) !== 'failed',
+      ).length,
+  );
   const isLimitReached = photoCount >= PHOTO_LIMIT;
   const subtitle = joinDetails(
     formatTeamTitle(team),
