@@ -1,8 +1,10 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 import {shallowEqual} from 'react-redux';
 
+import type {WorkspaceRecord} from '../../domain/workspaceRecord';
 import type {RootState} from '../rootReducer';
 import {selectScoutTeamId} from '../session/session.selectors';
 import {
@@ -60,11 +62,17 @@ export const createQueuedRecordsSelector = <Kind extends EntryKind>(
     {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
   );
 
-/** A queued record replaces the cached record with its id. */
-export const overlayRecords = <SyncedRecord extends {id: string}>(
+/** A queued record replaces the cached record with its id, unless that one is newer. */
+export const overlayRecords = <SyncedRecord extends WorkspaceRecord>(
   cachedRecords: SyncedRecord[],
   queuedRecords: SyncedRecord[],
-) =>
-  queuedRecords.length === 0
-    ? cachedRecords
-    : unionBy(queuedRecords, cachedRecords, record => record.id);
+) => {
+  if (queuedRecords.length === 0) {
+    return cachedRecords;
+  }
+  const cachedRecordsById = keyBy(cachedRecords, record => record.id);
+  const currentRecords = queuedRecords.filter(
+    ({id, updatedAt}) => updatedAt >= (cachedRecordsById[id]?.updatedAt ?? 0),
+  );
+  return unionBy(currentRecords, cachedRecords, record => record.id);
+};
