@@ -1,6 +1,10 @@
 import {object} from 'yup';
 
-import {createTextSchema, trimmedStringSchema} from './schemaPrimitives';
+import {
+  booleanSchema,
+  createTextSchema,
+  trimmedStringSchema,
+} from './schemaPrimitives';
 
 export interface User {
   id: string;
@@ -14,6 +18,8 @@ export const DISPLAY_NAME_MAX_LENGTH = 40;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const SIGN_IN_CODE_RESEND_SECONDS = 60;
+/** Deleting a workspace with a season of records can take minutes. */
+export const DELETE_ACCOUNT_TIMEOUT_SECONDS = 540;
 
 const EMAIL_MAX_LENGTH = 254;
 const EMAIL_MESSAGE = 'Enter one e-mail address, like you@school.org.';
@@ -41,3 +47,6 @@ export const verifySignInCodeSchema = object({
 });
 
 export const updateDisplayNameSchema = object({displayName: displayNameSchema});
+
+/** `deleteWorkspace` is the user's consent to delete a workspace that has no other member. */
+export const deleteAccountSchema = object({deleteWorkspace: booleanSchema});

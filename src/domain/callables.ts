@@ -1,6 +1,7 @@
-import {type InferType, object} from 'yup';
+import type {InferType} from 'yup';
 
 import {
+  deleteAccountSchema,
   requestSignInCodeSchema,
   updateDisplayNameSchema,
   verifySignInCodeSchema,
@@ -29,7 +30,7 @@ export const callableSchemas = {
   requestSignInCode: requestSignInCodeSchema,
   verifySignInCode: verifySignInCodeSchema,
   updateDisplayName: updateDisplayNameSchema,
-  deleteAccount: object({}),
+  deleteAccount: deleteAccountSchema,
   createScoutTeam: createScoutTeamSchema,
   joinScoutTeam: joinScoutTeamSchema,
   leaveScoutTeam: scoutTeamReferenceSchema,

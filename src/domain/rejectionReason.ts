@@ -19,6 +19,7 @@ export type RejectionReason =
   | 'notAuthor'
   | 'unknownMember'
   | 'lastAdmin'
+  | 'onlyMember'
   | 'fieldTypeChanged'
   | 'fieldLimit'
   | 'recordDeleted'

@@ -1,17 +1,23 @@
 import {useEffect} from 'react';
 
 import {showToast} from '../components/ToastHost';
-import {selectNotices} from '../store/syncStatus/syncStatus.selectors';
-import {useAppSelector} from './storeHooks';
+import {setShownNoticeCount} from '../store/syncStatus/notices.slice';
+import {
+  selectNotices,
+  selectShownNoticeCount,
+} from '../store/syncStatus/syncStatus.selectors';
+import {useAppDispatch, useAppSelector} from './storeHooks';
 
-/** Shows the newest notice once. Sync status lists all of them until dismissed. */
+/** Shows each notice once, across launches. Sync status lists all of them until dismissed. */
 export const useNoticeToasts = () => {
+  const dispatch = useAppDispatch();
   const notices = useAppSelector(selectNotices);
+  const shownCount = useAppSelector(selectShownNoticeCount);
 
   useEffect(() => {
-    const newestNotice = notices.at(-1);
-    if (newestNotice) {
-      showToast('warning', newestNotice);
+    if (shownCount < notices.length) {
+      notices.slice(shownCount).forEach(notice => showToast('warning', notice));
+      dispatch(setShownNoticeCount(notices.length));
     }
-  }, [notices]);
+  }, [dispatch, notices, shownCount]);
 };

@@ -36,6 +36,8 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   notAuthor: 'Only its author or an admin can change this.',
   unknownMember: 'That person is no longer in the team.',
   lastAdmin: 'A team needs an admin. Make someone else an admin first.',
+  onlyMember:
+    "You're now the team's only member, so this would delete the team too. Nothing was deleted. Check the members, then try again.",
   fieldTypeChanged:
     "A published field's type can't change. Archive it and add a new field.",
   fieldLimit: `With the fields another admin published, the card would pass ${ACTIVE_FIELD_LIMIT} active fields or ${TOTAL_FIELD_LIMIT} in all.`,

@@ -14,6 +14,7 @@ import {createRootReducer} from './rootReducer';
 import {removeObsoleteDrafts} from './scoutCards/cardDrafts.thunks';
 import {addNotice} from './syncStatus/notices.slice';
 import {syncCursorsSlice} from './syncStatus/syncCursors.slice';
+import {setStorageFailure} from './syncStatus/syncStatus.slice';
 import {removeForeignRecords} from './workspace/foreignRecords.thunks';
 
 const CORRUPT_DATA_NOTICE =
@@ -40,12 +41,14 @@ export const openStore = async (services: AppServices) => {
     await moveRowsToBackup(storage, corruptRows);
   }
 
-  const adapter = createStorageAdapter(storage, rows);
+  const adapter = createStorageAdapter(storage, rows, hasFailedRows => {
+    store.dispatch(setStorageFailure(hasFailedRows));
+  });
   const persistence: Persistence = {
-    confirmWrites: slice => {
+    confirmWrites: (slice, partitionIndexes) => {
       // `flush` hands every changed row to the adapter synchronously.
       void persistor.flush();
-      return adapter.confirmWrites(slice.name);
+      return adapter.confirmWrites(slice.name, partitionIndexes);
     },
     clear: () =>
       adapter.runWithoutWrites(async () => {

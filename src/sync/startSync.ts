@@ -6,7 +6,7 @@ import {
 } from '../store/session/session.selectors';
 import {applyAuthUser} from '../store/session/session.thunks';
 import {resumeSync} from '../store/syncQueue/syncQueue.slice';
-import {selectIsOnline} from '../store/syncStatus/syncStatus.selectors';
+import {selectIsReportedOnline} from '../store/syncStatus/syncStatus.selectors';
 import {setOnline} from '../store/syncStatus/syncStatus.slice';
 import {subscribeToSelector} from './storeListeners';
 import {reportSyncFailure} from './syncContext';
@@ -38,7 +38,7 @@ export const startSync = (runtime: AppRuntime) => {
   const subscriptions = [
     subscribeToSelector(store, selectSyncTarget, replaceSession),
     services.connectivity.subscribe(isOnline => {
-      const isReconnect = isOnline && !selectIsOnline(store.getState());
+      const isReconnect = isOnline && !selectIsReportedOnline(store.getState());
       store.dispatch(setOnline(isOnline));
       if (isReconnect) {
         store.dispatch(resumeSync());

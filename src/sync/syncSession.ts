@@ -6,6 +6,7 @@ import {
   restartUploads,
   resumeSync,
 } from '../store/syncQueue/syncQueue.slice';
+import {selectIsOfflineReportStale} from '../store/syncStatus/syncStatus.selectors';
 import {startDirectorySync} from './download/startDirectorySync';
 import {startDownloads} from './download/startDownloads';
 import {startHeartbeat} from './download/startHeartbeat';
@@ -19,12 +20,18 @@ const startWorkspaceSync = (
 ): Unsubscribe[] => {
   const uploads = startUploads(context);
   const directorySync = startDirectorySync(context);
+  const resumeRequests = () => {
+    uploads.restart();
+    directorySync.requestDownload();
+  };
   return [
     subscribeToAction(store, requestUpload, uploads.start),
     subscribeToAction(store, restartUploads, uploads.restart),
-    subscribeToAction(store, resumeSync, () => {
-      uploads.restart();
-      directorySync.requestDownload();
+    subscribeToAction(store, resumeSync, resumeRequests),
+    subscribeToSelector(store, selectIsOfflineReportStale, () => {
+      if (selectIsOfflineReportStale(store.getState())) {
+        resumeRequests();
+      }
     }),
     subscribeToSelector(
       store,

@@ -73,8 +73,8 @@ describe('deleteAccount', () => {
   it('deletes an account with no workspace, and accepts a replay', async () => {
     const caller = await createCaller();
 
-    await caller.call('deleteAccount', {});
-    await caller.call('deleteAccount', {});
+    await caller.call('deleteAccount', {deleteWorkspace: false});
+    await caller.call('deleteAccount', {deleteWorkspace: false});
 
     await expectAccountDeleted(caller.id);
   });
@@ -85,7 +85,7 @@ describe('deleteAccount', () => {
     const card = buildCard(scoutTeamId, scout.id);
     await writeRecords('scoutCards', [card]);
 
-    await scout.call('deleteAccount', {});
+    await scout.call('deleteAccount', {deleteWorkspace: false});
 
     await expectAccountDeleted(scout.id);
     expect(await readRoles(scoutTeamId)).toEqual(['admin']);
@@ -99,10 +99,29 @@ describe('deleteAccount', () => {
     await addScout();
 
     await expectRejection(
-      admin.call('deleteAccount', {}),
+      admin.call('deleteAccount', {deleteWorkspace: false}),
       'FAILED_PRECONDITION',
       'lastAdmin',
     );
+    expect(await auth.getUser(admin.id)).toMatchObject({email: admin.email});
+  });
+
+  it('rejects the only member, and writes nothing, when deleteWorkspace is false', async () => {
+    const {scoutTeamId, admin} = await createWorkspace();
+    const readState = () =>
+      Promise.all([
+        readAllWorkspaceDocuments(scoutTeamId),
+        readDocument(`users/${admin.id}`),
+      ]);
+    const initialState = await readState();
+
+    await expectRejection(
+      admin.call('deleteAccount', {deleteWorkspace: false}),
+      'FAILED_PRECONDITION',
+      'onlyMember',
+    );
+
+    expect(await readState()).toEqual(initialState);
     expect(await auth.getUser(admin.id)).toMatchObject({email: admin.email});
   });
 
@@ -121,7 +140,7 @@ describe('deleteAccount', () => {
       writeChunk(photo),
     ]);
 
-    await admin.call('deleteAccount', {});
+    await admin.call('deleteAccount', {deleteWorkspace: true});
 
     await expectAccountDeleted(admin.id);
     expect(await readAllWorkspaceDocuments(scoutTeamId)).toEqual([]);
@@ -134,7 +153,7 @@ describe('deleteAccount', () => {
       closeWorkspace(transaction, scoutTeamId, admin.id),
     );
 
-    await admin.call('deleteAccount', {});
+    await admin.call('deleteAccount', {deleteWorkspace: false});
 
     expect(await readAllWorkspaceDocuments(scoutTeamId)).toEqual([]);
   });
@@ -144,7 +163,7 @@ describe('deleteAccount', () => {
     const caller = await createCaller();
     const expectedError = {status: 'UNAUTHENTICATED'};
 
-    await caller.call('deleteAccount', {});
+    await caller.call('deleteAccount', {deleteWorkspace: false});
 
     await expect(joinWithCode(caller, inviteCode)).rejects.toMatchObject(
       expectedError,

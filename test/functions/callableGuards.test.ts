@@ -68,7 +68,7 @@ beforeAll(async () => {
     requestSignInCode: {email: createEmail()},
     verifySignInCode: {email: createEmail(), code: '123456'},
     updateDisplayName: {displayName: 'Katherine'},
-    deleteAccount: {},
+    deleteAccount: {deleteWorkspace: false},
     createScoutTeam: buildTeamInput(),
     joinScoutTeam: {displayName: 'Katherine', inviteCode},
     leaveScoutTeam: {scoutTeamId},

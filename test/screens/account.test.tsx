@@ -201,6 +201,36 @@ describe('Profile', () => {
     expect(screen.getByText(/the team is deleted too/)).toBeOnTheScreen();
   });
 
+  it.each([
+    [false, SCOUT, 'Delete', []],
+    [true, ADMIN, 'Delete both', [SCOUT, SECOND_SCOUT]],
+  ])(
+    'sends deleteWorkspace: %s, as its warning said',
+    async (deleteWorkspace, account, confirmLabel, removedAccounts) => {
+      await startAtProfile(account);
+      await applyChange(() =>
+        removedAccounts.forEach(({id}) => server.removeMember(id)),
+      );
+      await pressControl('Delete account');
+      await pressControl(confirmLabel);
+
+      expect(services.network.getRequests('deleteAccount')).toMatchObject([
+        {input: {deleteWorkspace}},
+      ]);
+    },
+  );
+
+  it("omits a former team's records from the warning about leaving", async () => {
+    ({server} = await startWithPendingCard());
+    await applyChange(() => server.removeMember(SCOUT.id));
+    await applyChange(() => server.addMember(SCOUT, 'scout', 'workspace-2'));
+    await pressControl('Profile');
+    await pressControl('Leave team');
+
+    expect(screen.getByRole('button', {name: 'Leave'})).toBeOnTheScreen();
+    expect(screen.queryByText(/will be lost/)).toBeNull();
+  });
+
   describe.each(['Leave team', 'Delete account'])('%s', actionName => {
     it('warns about unsynced records', async () => {
       await startWithPendingCard();

@@ -1,3 +1,4 @@
+import {DELETE_ACCOUNT_TIMEOUT_SECONDS} from '../../../src/domain/account';
 import {
   collections,
   createWorkspaceQuery,
@@ -5,13 +6,14 @@ import {
   readDocuments,
 } from '../common/collections';
 import {defineCallable} from '../common/defineCallable';
+import {createRejection} from '../common/errors';
 import {firestore} from '../firebaseAdmin';
 import {leaveWorkspace} from '../memberships/enrollment';
 import {closeWorkspace, deleteWorkspace} from '../scoutTeams/workspaceDeletion';
 import {deleteAuthUser} from './authUsers';
 
 /** Returns the workspace's id if the user was its only member, and otherwise null. */
-const leaveOrCloseWorkspace = (userId: string) =>
+const leaveOrCloseWorkspace = (userId: string, canDeleteWorkspace: boolean) =>
   firestore.runTransaction(async transaction => {
     const user = await readDocument(transaction, collections.users.doc(userId));
     if (!user?.scoutTeamId) {
@@ -25,14 +27,21 @@ const leaveOrCloseWorkspace = (userId: string) =>
       await leaveWorkspace(transaction, user.scoutTeamId, userId);
       return null;
     }
+    // With no membership left, the call resumes a deletion that had consent.
+    if (memberships.length > 0 && !canDeleteWorkspace) {
+      throw createRejection('onlyMember');
+    }
     await closeWorkspace(transaction, user.scoutTeamId, userId);
     return user.scoutTeamId;
   });
 
 export const deleteAccount = defineCallable(
   'deleteAccount',
-  async (_input, callerId) => {
-    const closedScoutTeamId = await leaveOrCloseWorkspace(callerId);
+  async (input, callerId) => {
+    const closedScoutTeamId = await leaveOrCloseWorkspace(
+      callerId,
+      input.deleteWorkspace,
+    );
     if (closedScoutTeamId) {
       await deleteWorkspace(closedScoutTeamId);
     }
@@ -41,5 +50,5 @@ export const deleteAccount = defineCallable(
     await deleteAuthUser(callerId);
     return null;
   },
-  {timeoutSeconds: 540},
+  {timeoutSeconds: DELETE_ACCOUNT_TIMEOUT_SECONDS},
 );

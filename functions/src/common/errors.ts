@@ -23,6 +23,7 @@ const REJECTION_CODES: Record<RejectionReason, FunctionsErrorCode> = {
   notAuthor: 'permission-denied',
   unknownMember: 'not-found',
   lastAdmin: 'failed-precondition',
+  onlyMember: 'failed-precondition',
   fieldTypeChanged: 'failed-precondition',
   fieldLimit: 'failed-precondition',
   recordDeleted: 'not-found',

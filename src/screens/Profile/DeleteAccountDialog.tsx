@@ -4,7 +4,7 @@ import {deleteAccount} from '../../store/session/session.thunks';
 import {
   selectIsLastAdmin,
   selectIsOnlyMember,
-} from '../shared/account/account.selectors';
+} from '../../store/workspace/workspace.selectors';
 import {ActionDialog} from '../shared/account/ActionDialog';
 import {DataLossWarning} from '../shared/account/DataLossWarning';
 import {OfflineBanner} from '../shared/account/OfflineBanner';
@@ -21,7 +21,7 @@ export const DeleteAccountDialog = ({teamName, onClose}: Props) => {
   const isLastAdmin = useAppSelector(selectIsLastAdmin);
 
   const confirmDeletion = async () => {
-    await dispatch(deleteAccount());
+    await dispatch(deleteAccount({deleteWorkspace: isOnlyMember}));
     showToast('success', 'Your account has been deleted.');
   };
 

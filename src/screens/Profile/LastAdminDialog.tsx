@@ -1,7 +1,7 @@
 import {Button} from '../../components/Button';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {selectIsOnlyMember} from '../shared/account/account.selectors';
+import {selectIsOnlyMember} from '../../store/workspace/workspace.selectors';
 import {NoticeDialog} from '../shared/account/NoticeDialog';
 
 interface Props {

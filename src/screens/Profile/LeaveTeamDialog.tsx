@@ -1,17 +1,18 @@
 import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
+import {selectIsLastAdmin} from '../../store/workspace/workspace.selectors';
 import {leaveScoutTeam} from '../../store/workspace/workspace.thunks';
-import {selectIsLastAdmin} from '../shared/account/account.selectors';
 import {ActionDialog} from '../shared/account/ActionDialog';
 import {DataLossWarning} from '../shared/account/DataLossWarning';
 import {OfflineBanner} from '../shared/account/OfflineBanner';
 import {LastAdminDialog} from './LastAdminDialog';
 
 interface Props {
+  scoutTeamId: string;
   teamName: string;
   onClose: () => void;
 }
 
-export const LeaveTeamDialog = ({teamName, onClose}: Props) => {
+export const LeaveTeamDialog = ({scoutTeamId, teamName, onClose}: Props) => {
   const dispatch = useAppDispatch();
   const isLastAdmin = useAppSelector(selectIsLastAdmin);
 
@@ -25,7 +26,7 @@ export const LeaveTeamDialog = ({teamName, onClose}: Props) => {
       confirmLabel="Leave"
       onConfirm={() => dispatch(leaveScoutTeam())}
       onClose={onClose}>
-      <DataLossWarning />
+      <DataLossWarning scoutTeamId={scoutTeamId} />
       <OfflineBanner />
     </ActionDialog>
   );

@@ -104,8 +104,12 @@ export const ProfileScreen = ({navigation}: ScreenProps<'Profile'>) => {
         <DisplayNameDialog currentName={displayName} onClose={closeDialog} />
       )}
       {openDialog === 'signOut' && <SignOutDialog onClose={closeDialog} />}
-      {openDialog === 'leaveTeam' && (
-        <LeaveTeamDialog teamName={teamName} onClose={closeDialog} />
+      {openDialog === 'leaveTeam' && profile?.scoutTeamId && (
+        <LeaveTeamDialog
+          scoutTeamId={profile.scoutTeamId}
+          teamName={teamName}
+          onClose={closeDialog}
+        />
       )}
       {openDialog === 'deleteAccount' && (
         <DeleteAccountDialog teamName={teamName} onClose={closeDialog} />

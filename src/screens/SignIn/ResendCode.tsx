@@ -3,8 +3,8 @@ import {showToast} from '../../components/ToastHost';
 import {SIGN_IN_CODE_RESEND_SECONDS} from '../../domain/account';
 import {useAppDispatch} from '../../hooks/storeHooks';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {requestSignInCode} from '../../store/session/signIn.thunks';
 import {RequestError} from '../shared/account/RequestError';
-import {requestSignInCode} from './requestSignInCode';
 import {useCountdown} from './useCountdown';
 
 interface Props {

@@ -1,7 +1,7 @@
 import {Banner} from '../../components/Banner';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {selectDataOwner} from '../../store/session/session.selectors';
-import {selectUnsyncedSummary} from '../shared/account/account.selectors';
+import {selectUnsyncedSummary} from '../../store/session/unsyncedRecords.selectors';
 
 /** Shown after a revoked sign-in. Anyone may hold the phone, so it names no account. */
 export const UnsyncedWorkBanner = () => {

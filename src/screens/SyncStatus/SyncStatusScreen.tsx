@@ -6,6 +6,7 @@ import {Panel} from '../../components/Panel';
 import {ScreenList} from '../../components/ScreenList';
 import {TextButton} from '../../components/TextButton';
 import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
+import {selectReadOnlyDrafts} from '../../store/session/unsyncedRecords.selectors';
 import type {QueueEntry} from '../../store/syncQueue/queueEntry';
 import {
   selectFailedEntries,
@@ -22,6 +23,7 @@ import {formatDayAndTime} from '../../utils/dates';
 import {SignedInLayout} from '../shared/SignedInLayout';
 import {EntryDialog} from './EntryDialog';
 import {EntryRow} from './EntryRow';
+import {ReadOnlyDraftsPanel} from './ReadOnlyDraftsPanel';
 import {RetryBar} from './RetryBar';
 import {SyncSummaryBand} from './SyncSummaryBand';
 
@@ -31,6 +33,8 @@ export const SyncStatusScreen = ({navigation}: ScreenProps<'SyncStatus'>) => {
   const pendingEntries = useAppSelector(selectPendingEntries);
   const lastSyncedAt = useAppSelector(selectLastSyncedAt);
   const notices = useAppSelector(selectNotices);
+  const drafts = useAppSelector(selectReadOnlyDrafts);
+  const hasDrafts = drafts.cards.length + drafts.templates.length > 0;
   const [openEntryId, setOpenEntryId] = useState<string | null>(null);
   const openedEntry = useAppSelector(selectQueueEntries).find(
     entry => entry.id === openEntryId,
@@ -92,12 +96,15 @@ export const SyncStatusScreen = ({navigation}: ScreenProps<'SyncStatus'>) => {
           )
         }
         emptyState={
-          <EmptyState
-            icon="check-all"
-            title="Nothing to upload"
-            message="Cards and photos that you save without signal wait here."
-          />
+          !hasDrafts && (
+            <EmptyState
+              icon="check-all"
+              title="Nothing to upload"
+              message="Cards and photos that you save without signal wait here."
+            />
+          )
         }
+        footer={hasDrafts && <ReadOnlyDraftsPanel {...drafts} />}
       />
       {failedEntries.length + pendingEntries.length > 0 && <RetryBar />}
       {openedEntry && (

@@ -43,6 +43,12 @@ export const getSyncSummary = ({
         headline: "Can't reach the server",
         message: `Your work is saved on this phone. ${nextAttemptAt ? `Next try at ${formatTimeWithSeconds(nextAttemptAt)}.` : 'Pitcard keeps trying.'}`,
       };
+    case 'storageFull':
+      return {
+        icon: 'database-alert-outline',
+        headline: 'Phone storage is full',
+        message: 'Free up some space, so that Pitcard can save and sync again.',
+      };
     case 'uploading':
       return {
         icon: 'cloud-upload-outline',

@@ -3,11 +3,13 @@ import {Button} from '../../components/Button';
 import {Panel} from '../../components/Panel';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {selectUnsyncedCounts} from '../../store/session/unsyncedRecords.selectors';
+import {
+  selectUnsyncedCounts,
+  selectUnsyncedSummary,
+} from '../../store/session/unsyncedRecords.selectors';
 import {colors} from '../../theme/colors';
-import {selectUnsyncedSummary} from '../shared/account/account.selectors';
 
-/** Leaving discards unsynced records, so a user with some and no workspace was removed. */
+/** Leaving a workspace discards its unsynced records, so any that remain mean a removal. */
 export const RemovalNotice = () => {
   const navigation = useAppNavigation();
   const unsyncedSummary = useAppSelector(selectUnsyncedSummary);
@@ -23,13 +25,11 @@ export const RemovalNotice = () => {
         rejoin that team with a new invite code
         {failedCount > 0 ? ', then tap Retry all in Sync status.' : '.'}
       </AppText>
-      {failedCount > 0 && (
-        <Button
-          label="Open Sync status"
-          variant="tonal"
-          onPress={() => navigation.navigate('SyncStatus')}
-        />
-      )}
+      <Button
+        label="Open Sync status"
+        variant="tonal"
+        onPress={() => navigation.navigate('SyncStatus')}
+      />
     </Panel>
   );
 };

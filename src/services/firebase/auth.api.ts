@@ -24,6 +24,9 @@ const createAuthCredential = ({
 
 export const createAuthApi = ({auth, functions}: FirebaseClients): AuthApi => {
   const verifySignInCode = createCallable(functions, 'verifySignInCode');
+  // Verification consumes the code, so a retry has to reuse its token.
+  let verifiedCode: {email: string; code: string; customToken: string} | null =
+    null;
 
   return {
     subscribeToAuthUser: listener =>
@@ -37,9 +40,17 @@ export const createAuthApi = ({auth, functions}: FirebaseClients): AuthApi => {
         ),
       ),
     requestSignInCode: createCallable(functions, 'requestSignInCode'),
-    signInWithCode: async input => {
-      const {customToken} = await verifySignInCode(input);
+    signInWithCode: async ({email, code}) => {
+      if (verifiedCode?.email !== email || verifiedCode.code !== code) {
+        verifiedCode = {
+          email,
+          code,
+          ...(await verifySignInCode({email, code})),
+        };
+      }
+      const {customToken} = verifiedCode;
       await runRequest(() => signInWithCustomToken(auth, customToken));
+      verifiedCode = null;
     },
     signInWithSocialCredential: async credential => {
       await runRequest(() =>

@@ -9,15 +9,16 @@ import type {
 import {runRequest} from './firebaseErrors';
 
 // Allows for a cold start followed by an SMTP exchange.
-const CALLABLE_TIMEOUT_MS = 30_000;
+export const CALLABLE_TIMEOUT_MS = 30_000;
 
 export const createCallable = <Name extends CallableName>(
   functions: Functions,
   name: Name,
+  timeoutMs = CALLABLE_TIMEOUT_MS,
 ): Callable<Name> => {
   const callFunction = httpsCallable<
     CallableInput<Name>,
     CallableOutputs[Name]
-  >(functions, name, {timeout: CALLABLE_TIMEOUT_MS});
+  >(functions, name, {timeout: timeoutMs});
   return async input => (await runRequest(() => callFunction(input))).data;
 };

@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import type {FieldDef, FieldTemplate} from '../../domain/fieldTemplate';
+import type {FieldTemplate} from '../../domain/fieldTemplate';
+import type {TemplateDraft} from '../../domain/templateDraft';
 import {createRecordCollection} from '../recordCollection';
 
 /** Holds only versions that the server has confirmed. They never change. */
@@ -10,13 +11,12 @@ export const templateCache = createRecordCollection<FieldTemplate>({
   getId: template => template.id,
 });
 
-/** An admin's unpublished edits. */
-interface TemplateDraft {
-  scoutTeamId: string;
-  fields: FieldDef[];
+interface TemplateDraftState {
+  /** By workspace id: a removed admin keeps the draft of their former workspace. */
+  drafts: Record<string, TemplateDraft>;
 }
 
-const initialState: {draft: TemplateDraft | null} = {draft: null};
+const initialState: TemplateDraftState = {drafts: {}};
 
 export const templateDraftSlice = createSlice({
   name: 'templateDraft',
@@ -24,9 +24,15 @@ export const templateDraftSlice = createSlice({
   reducers: {
     setTemplateDraft: (
       state,
-      {payload}: PayloadAction<TemplateDraft | null>,
+      {
+        payload: {scoutTeamId, draft},
+      }: PayloadAction<{scoutTeamId: string; draft: TemplateDraft | null}>,
     ) => {
-      state.draft = payload;
+      if (draft) {
+        state.drafts[scoutTeamId] = draft;
+      } else {
+        delete state.drafts[scoutTeamId];
+      }
     },
   },
 });

@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 
 import {getActiveFields} from '../../domain/fieldTemplate';
+import {applyTemplateDraft} from '../../domain/templateDraft';
 import {mergeTemplateFields} from '../../domain/templateMerge';
 import type {RootState} from '../rootReducer';
 import {selectScoutTeamId} from '../session/session.selectors';
@@ -17,9 +18,15 @@ export const selectTemplateEntry = (state: RootState) => {
     : undefined;
 };
 
+export const selectWorkspaceTemplateDraft = (
+  state: RootState,
+  scoutTeamId: string,
+) => state.templateDraft.drafts[scoutTeamId] ?? null;
+
+/** Returns the current workspace's draft. */
 export const selectTemplateDraft = (state: RootState) => {
-  const {draft} = state.templateDraft;
-  return draft?.scoutTeamId === selectScoutTeamId(state) ? draft : null;
+  const scoutTeamId = selectScoutTeamId(state);
+  return scoutTeamId ? selectWorkspaceTemplateDraft(state, scoutTeamId) : null;
 };
 
 /** Returns the fields that are published once the queue is empty. */
@@ -35,7 +42,8 @@ export const selectBaseFields = createSelector(
 /** Returns the fields that Publish submits, sorted by `order`. */
 export const selectDraftFields = createSelector(
   [selectBaseFields, selectTemplateDraft],
-  (baseFields, draft) => mergeTemplateFields(baseFields, draft?.fields ?? []),
+  (baseFields, draft) =>
+    draft ? applyTemplateDraft(baseFields, draft) : baseFields,
 );
 
 export const selectActiveDraftFields = createSelector(

@@ -1,9 +1,11 @@
-import isEqual from 'lodash/isEqual';
 import {v4 as generateUuid} from 'uuid';
 
 import type {FieldDef} from '../../domain/fieldTemplate';
 import {templateSubmissionSchema} from '../../domain/fieldTemplateSchema';
-import {mergeTemplateFields} from '../../domain/templateMerge';
+import {
+  createTemplateDraft,
+  type TemplateDraft,
+} from '../../domain/templateDraft';
 import {getNextUpdatedAt} from '../../domain/workspaceRecord';
 import type {AppThunk} from '../appThunk';
 import {requireMemberIds} from '../session/session.selectors';
@@ -13,32 +15,40 @@ import {
   selectBaseFields,
   selectDraftFields,
   selectHasTemplateChanges,
-  selectTemplateDraft,
   selectTemplateEntry,
+  selectWorkspaceTemplateDraft,
 } from './templateDraft.selectors';
 
-/** Resolves once the edit is stored. Otherwise rejects, with the draft as it was. */
-export const editTemplateDraft =
-  (applyEdit: (fields: FieldDef[]) => FieldDef[]): AppThunk =>
+/**
+ * Resolves once `draft` is stored; null removes the workspace's draft.
+ * Otherwise rejects, with the draft as it was.
+ */
+export const storeTemplateDraft =
+  (scoutTeamId: string, draft: TemplateDraft | null): AppThunk =>
   async (dispatch, getState, {persistence}) => {
-    const state = getState();
-    const {scoutTeamId} = requireMemberIds(state);
-    const baseFields = selectBaseFields(state);
-    const fields = mergeTemplateFields(
-      baseFields,
-      applyEdit(selectDraftFields(state)),
-    );
-    const draft = isEqual(fields, baseFields) ? null : {scoutTeamId, fields};
-
-    dispatch(setTemplateDraft(draft));
+    const previousDraft = selectWorkspaceTemplateDraft(getState(), scoutTeamId);
+    dispatch(setTemplateDraft({scoutTeamId, draft}));
     try {
       await persistence.confirmWrites(templateDraftSlice);
     } catch (error) {
-      if (selectTemplateDraft(getState()) === draft) {
-        dispatch(setTemplateDraft(selectTemplateDraft(state)));
+      if (selectWorkspaceTemplateDraft(getState(), scoutTeamId) === draft) {
+        dispatch(setTemplateDraft({scoutTeamId, draft: previousDraft}));
       }
       throw error;
     }
+  };
+
+export const editTemplateDraft =
+  (applyEdit: (fields: FieldDef[]) => FieldDef[]): AppThunk =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const {scoutTeamId} = requireMemberIds(state);
+    const draft = createTemplateDraft(
+      scoutTeamId,
+      selectBaseFields(state),
+      applyEdit(selectDraftFields(state)),
+    );
+    await dispatch(storeTemplateDraft(scoutTeamId, draft));
   };
 
 export const discardTemplateDraft = (): AppThunk => (dispatch, getState) =>
@@ -60,7 +70,9 @@ export const publishTemplateDraft =
     await dispatch(enqueueRecord({kind: 'template', record}));
     // An edit that was made during the write stays in the draft.
     if (!selectHasTemplateChanges(getState())) {
-      dispatch(setTemplateDraft(null));
+      dispatch(
+        setTemplateDraft({scoutTeamId: record.scoutTeamId, draft: null}),
+      );
     }
     return record.id;
   };

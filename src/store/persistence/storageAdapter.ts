@@ -30,8 +30,12 @@ export interface StorageAdapter extends Storage {
   /**
    * Resolves once the newest value of each of the slice's rows is stored, and
    * rejects if one cannot be. redux-persist's own `flush` resolves either way.
+   * `partitionIndexes` selects some of a collection's rows.
    */
-  confirmWrites: (sliceName: string) => Promise<void>;
+  confirmWrites: (
+    sliceName: string,
+    partitionIndexes?: number[],
+  ) => Promise<void>;
   /** Drops the writes that redux-persist makes while `task` runs. */
   runWithoutWrites: <Result>(task: () => Promise<Result>) => Promise<Result>;
   clear: () => Promise<void>;
@@ -40,8 +44,10 @@ export interface StorageAdapter extends Storage {
 export const createStorageAdapter = (
   storage: KeyValueStorage,
   initialRows: Map<string, object>,
+  onFailureChange: (hasFailedRows: boolean) => void = noop,
 ): StorageAdapter => {
   const unwrittenRows = new Map<string, object>();
+  const failedKeys = new Set<string>();
   // AsyncStorage does not order its calls, so each key has a lock.
   const mutexes = new Map<string, Mutex>();
   const writeSuspension = new Mutex();
@@ -54,9 +60,18 @@ export const createStorageAdapter = (
       if (!value) {
         return;
       }
-      await storage.setItem(key, serializeRow(key, value));
+      try {
+        await storage.setItem(key, serializeRow(key, value));
+      } catch (error) {
+        failedKeys.add(key);
+        onFailureChange(true);
+        throw error;
+      }
       if (unwrittenRows.get(key) === value) {
         unwrittenRows.delete(key);
+      }
+      if (failedKeys.delete(key)) {
+        onFailureChange(failedKeys.size > 0);
       }
     });
   };
@@ -79,15 +94,21 @@ export const createStorageAdapter = (
 
     removeItem: (key: string) => storage.removeItem(key),
 
-    confirmWrites: async sliceName => {
-      const [sliceKeys, otherKeys] = partition(
+    confirmWrites: async (sliceName, partitionIndexes) => {
+      const partitionKeys = partitionIndexes?.map(index =>
+        getPartitionKey(sliceName, index),
+      );
+      const [requiredKeys, otherKeys] = partition(
         [...unwrittenRows.keys()],
-        key => getSliceName(key) === sliceName,
+        key =>
+          partitionKeys
+            ? partitionKeys.includes(key)
+            : getSliceName(key) === sliceName,
       );
       // Nothing else retries a failed row that never changes, such as a template's.
       void Promise.allSettled(otherKeys.map(writeRow));
       try {
-        await Promise.all(sliceKeys.map(writeRow));
+        await Promise.all(requiredKeys.map(writeRow));
       } catch (error) {
         throw new ServiceError(
           'resource-exhausted',
@@ -108,6 +129,8 @@ export const createStorageAdapter = (
         [...mutexes.values()].map(mutex => mutex.waitForUnlock()),
       );
       await storage.clear();
+      failedKeys.clear();
+      onFailureChange(false);
     },
   };
 };

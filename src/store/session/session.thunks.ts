@@ -1,3 +1,4 @@
+import type {CallableInput} from '../../domain/callables';
 import type {AuthUser} from '../../services/serverServices';
 import type {AppThunk} from '../appThunk';
 import type {RootState} from '../rootReducer';
@@ -100,8 +101,8 @@ export const signOut =
   };
 
 export const deleteAccount =
-  (): AppThunk =>
+  (input: CallableInput<'deleteAccount'>): AppThunk =>
   async (dispatch, _getState, {services}) => {
-    await services.users.deleteAccount({});
+    await services.users.deleteAccount(input);
     await dispatch(signOut());
   };

@@ -4,6 +4,7 @@ import {
   requireMemberIds,
   selectScoutTeamId,
 } from '../session/session.selectors';
+import {selectIsOnline} from '../syncStatus/syncStatus.selectors';
 import {
   getEntryId,
   getEntryKey,
@@ -16,7 +17,12 @@ import {
   selectQueueEntries,
   selectQueueEntry,
 } from './syncQueue.selectors';
-import {requestUpload, restartUploads, syncQueue} from './syncQueue.slice';
+import {
+  requestUpload,
+  restartUploads,
+  resumeSync,
+  syncQueue,
+} from './syncQueue.slice';
 
 /** Resolves once the entry is stored. Otherwise rejects, with the queue as it was. */
 export const enqueueRecord =
@@ -63,7 +69,8 @@ export const retryEntries =
         entryIds.includes(entry.id) && entry.record.scoutTeamId === scoutTeamId,
     );
     dispatch(syncQueue.putRecords(entries.map(markPending)));
-    dispatch(restartUploads());
+    // An offline report can be stale, which a new subscription's snapshot reveals.
+    dispatch(selectIsOnline(getState()) ? restartUploads() : resumeSync());
   };
 
 export const retryAllEntries = (): AppThunk<void> => (dispatch, getState) =>

@@ -1,15 +1,35 @@
 import min from 'lodash/min';
 
 import type {RootState} from '../rootReducer';
+import {selectScoutTeamId} from '../session/session.selectors';
 
 export type SyncPhase =
-  'offline' | 'uploading' | 'unreachable' | 'connecting' | 'upToDate';
+  | 'offline'
+  | 'uploading'
+  | 'unreachable'
+  | 'storageFull'
+  | 'connecting'
+  | 'upToDate';
 
-export const selectIsOnline = (state: RootState) => state.syncStatus.isOnline;
+export const selectIsReportedOnline = (state: RootState) =>
+  state.syncStatus.isOnline;
+
+/** True when the server has answered since the device reported being offline. */
+export const selectIsOfflineReportStale = (state: RootState) =>
+  !selectIsReportedOnline(state) && state.syncStatus.isOnlineConfirmed;
+
+export const selectIsOnline = (state: RootState) =>
+  selectIsReportedOnline(state) || selectIsOfflineReportStale(state);
+
+/** A member also needs the card subscription, which can fail on its own. */
+const selectServerConnection = (state: RootState) => {
+  const {user, cards} = state.syncStatus.connections;
+  return user === 'connected' && selectScoutTeamId(state) ? cards : user;
+};
 
 /** True while teammates' changes arrive as they happen. */
-export const selectIsLive = ({syncStatus}: RootState) =>
-  syncStatus.isOnline && syncStatus.serverConnection === 'connected';
+export const selectIsLive = (state: RootState) =>
+  selectIsOnline(state) && selectServerConnection(state) === 'connected';
 
 export const selectLastSyncedAt = (state: RootState) =>
   state.syncCursors.lastSyncedAt;
@@ -22,23 +42,31 @@ export const selectIsDownloadingDirectory = (state: RootState) =>
 
 export const selectNotices = (state: RootState) => state.notices.messages;
 
+export const selectShownNoticeCount = (state: RootState) =>
+  state.notices.shownCount;
+
 export const selectNextAttemptAt = ({syncStatus}: RootState) =>
   min(Object.values(syncStatus.uploadLoops).map(loop => loop.nextAttemptAt)) ??
   null;
 
 /** Failed entries do not affect the phase: they wait for the user. */
 export const selectSyncPhase = (state: RootState): SyncPhase => {
-  const {isOnline, serverConnection, uploadLoops} = state.syncStatus;
-  if (!isOnline) {
+  const {hasStorageFailure, uploadLoops} = state.syncStatus;
+  const serverConnection = selectServerConnection(state);
+  if (!selectIsOnline(state)) {
     return 'offline';
   }
   if (Object.values(uploadLoops).some(loop => loop.isUploading)) {
     return 'uploading';
   }
-  if (
-    serverConnection === 'disconnected' ||
-    selectNextAttemptAt(state) !== null
-  ) {
+  if (serverConnection === 'disconnected') {
+    return 'unreachable';
+  }
+  // An acknowledgement that cannot be stored puts its entry in backoff too.
+  if (hasStorageFailure) {
+    return 'storageFull';
+  }
+  if (selectNextAttemptAt(state) !== null) {
     return 'unreachable';
   }
   return serverConnection === 'connected' ? 'upToDate' : 'connecting';

@@ -2,6 +2,8 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export type ServerConnection = 'connecting' | 'connected' | 'disconnected';
 
+type SubscriptionName = 'user' | 'cards';
+
 export type UploadLoopName = 'records' | 'photos';
 
 export interface UploadLoopStatus {
@@ -13,7 +15,11 @@ interface SyncStatusState {
   isAuthRestored: boolean;
   /** What the device reports. The server may still be unreachable. */
   isOnline: boolean;
-  serverConnection: ServerConnection;
+  /** True from a server snapshot until the next disconnection or device report. */
+  isOnlineConfirmed: boolean;
+  connections: Record<SubscriptionName, ServerConnection>;
+  /** True while the last write of any storage row has failed. */
+  hasStorageFailure: boolean;
   uploadLoops: Record<UploadLoopName, UploadLoopStatus>;
   /** The entries uploaded since the queue last had none pending. */
   uploadedCount: number;
@@ -28,7 +34,9 @@ export const IDLE_LOOP_STATUS: UploadLoopStatus = {
 const initialState: SyncStatusState = {
   isAuthRestored: false,
   isOnline: true,
-  serverConnection: 'connecting',
+  isOnlineConfirmed: false,
+  connections: {user: 'connecting', cards: 'connecting'},
+  hasStorageFailure: false,
   uploadLoops: {records: IDLE_LOOP_STATUS, photos: IDLE_LOOP_STATUS},
   uploadedCount: 0,
   isDownloadingDirectory: false,
@@ -44,12 +52,19 @@ export const syncStatusSlice = createSlice({
     },
     setOnline: (state, {payload}: PayloadAction<boolean>) => {
       state.isOnline = payload;
+      state.isOnlineConfirmed = false;
     },
     setServerConnection: (
       state,
-      {payload}: PayloadAction<ServerConnection>,
+      {
+        payload,
+      }: PayloadAction<{name: SubscriptionName; connection: ServerConnection}>,
     ) => {
-      state.serverConnection = payload;
+      state.connections[payload.name] = payload.connection;
+      state.isOnlineConfirmed = payload.connection === 'connected';
+    },
+    setStorageFailure: (state, {payload}: PayloadAction<boolean>) => {
+      state.hasStorageFailure = payload;
     },
     setUploadLoopStatus: (
       state,
@@ -72,6 +87,7 @@ export const {
   markAuthRestored,
   setOnline,
   setServerConnection,
+  setStorageFailure,
   setUploadLoopStatus,
   setUploadedCount,
   setDownloadingDirectory,

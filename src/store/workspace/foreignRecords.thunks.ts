@@ -2,10 +2,7 @@ import difference from 'lodash/difference';
 
 import {FAILURE_MESSAGES} from '../../services/errorMessages';
 import type {AppThunk} from '../appThunk';
-import {
-  setTemplateDraft,
-  templateCache,
-} from '../fieldTemplates/fieldTemplates.slice';
+import {templateCache} from '../fieldTemplates/fieldTemplates.slice';
 import {followCache} from '../followedEvents/followedEvents.slice';
 import {deleteUnusedPhotoFiles} from '../photos/photoFiles.thunks';
 import {photoCache} from '../photos/photos.slice';
@@ -36,7 +33,7 @@ const selectUnsyncedTemplateIds = (state: RootState) =>
 
 /**
  * Removes the data of every workspace but the user's current one. The user's
- * own unsynced records stay, failed, with the templates that they use.
+ * own drafts and queue entries stay, with the templates that they use.
  */
 export const removeForeignRecords =
   (): AppThunk<void> => (dispatch, getState) => {
@@ -87,8 +84,5 @@ export const removeForeignRecords =
       selectMemberships(state).some(isForeign)
     ) {
       dispatch(clearWorkspace());
-    }
-    if (state.templateDraft.draft && isForeign(state.templateDraft.draft)) {
-      dispatch(setTemplateDraft(null));
     }
   };

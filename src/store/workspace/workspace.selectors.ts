@@ -19,6 +19,14 @@ const selectMembership = (state: RootState, userId: string | null) =>
 export const selectIsAdmin = (state: RootState) =>
   selectMembership(state, selectUserId(state))?.role === 'admin';
 
+export const selectIsLastAdmin = (state: RootState) =>
+  selectIsAdmin(state) &&
+  selectMemberships(state).filter(({role}) => role === 'admin').length === 1;
+
+// A scout who has just joined knows only their own membership, but is never alone.
+export const selectIsOnlyMember = (state: RootState) =>
+  selectIsAdmin(state) && selectMemberships(state).length === 1;
+
 /** True when the user may edit or delete `record`: as its author, or as an admin. */
 export const selectCanModify = (
   state: RootState,

@@ -2,6 +2,7 @@ import type {CallableInput} from '../../domain/callables';
 import type {Enrollment, TeamColors} from '../../domain/scoutTeam';
 import {getNextUpdatedAt} from '../../domain/workspaceRecord';
 import type {AppThunk} from '../appThunk';
+import {setTemplateDraft} from '../fieldTemplates/fieldTemplates.slice';
 import {cardDrafts} from '../scoutCards/scoutCards.slice';
 import {sendRequest} from '../session/sendRequest';
 import {requireMemberIds, selectProfile} from '../session/session.selectors';
@@ -43,22 +44,32 @@ export const joinScoutTeam =
     dispatch(applyEnrollment(enrollment));
   };
 
-/** Also discards every unsynced record, so the caller warns about them first. */
+const discardUnsyncedRecords =
+  (scoutTeamId: string): AppThunk<void> =>
+  (dispatch, getState) => {
+    const state = getState();
+    const drafts = cardDrafts
+      .listRecords(state.cardDrafts)
+      .filter(draft => draft.scoutTeamId === scoutTeamId);
+    const entries = selectQueueEntries(state).filter(
+      entry => entry.record.scoutTeamId === scoutTeamId,
+    );
+    dispatch(cardDrafts.removeRecords(drafts.map(draft => draft.id)));
+    dispatch(setTemplateDraft({scoutTeamId, draft: null}));
+    dispatch(discardEntries(entries));
+  };
+
+/** Also discards that workspace's unsynced records, so the caller warns about them first. */
 export const leaveScoutTeam = (): AppThunk => async (dispatch, getState) => {
   const {scoutTeamId} = requireMemberIds(getState());
   await dispatch(
     sendRequest(({memberships}) => memberships.leaveScoutTeam({scoutTeamId})),
   );
 
-  const state = getState();
-  const draftIds = cardDrafts
-    .listRecords(state.cardDrafts)
-    .map(draft => draft.id);
-  dispatch(cardDrafts.removeRecords(draftIds));
-  dispatch(discardEntries(selectQueueEntries(state)));
+  dispatch(discardUnsyncedRecords(scoutTeamId));
   dispatch(
     applyProfile({
-      displayName: selectProfile(state)?.displayName ?? '',
+      displayName: selectProfile(getState())?.displayName ?? '',
       scoutTeamId: null,
     }),
   );

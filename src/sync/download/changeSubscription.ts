@@ -11,10 +11,8 @@ import type {
   RecordCollection,
 } from '../../store/recordCollection';
 import type {RootState} from '../../store/rootReducer';
-import {
-  setChangeCursor,
-  setLastSyncedAt,
-} from '../../store/syncStatus/syncCursors.slice';
+import {setChangeCursor} from '../../store/syncStatus/syncCursors.slice';
+import type {ServerConnection} from '../../store/syncStatus/syncStatus.slice';
 import {reportSyncFailure, type WorkspaceSyncContext} from '../syncContext';
 import {subscribeWithRetry} from './subscribeWithRetry';
 
@@ -31,6 +29,9 @@ interface ChangeSource<SyncedRecord> {
   subscribe: ChangeSubscription<SyncedRecord>;
   /** Receives the ids of the records that were stored or removed. */
   onCacheUpdate?: (ids: string[]) => void;
+  /** Runs once a snapshot's records are in storage. */
+  onStored?: () => void;
+  onConnectionChange?: (connection: ServerConnection) => void;
 }
 
 /** Keeps `cache` current by downloading only what changed after its cursor. */
@@ -41,6 +42,8 @@ export const subscribeToChanges = <SyncedRecord extends WorkspaceRecord>(
     selectCacheState,
     subscribe,
     onCacheUpdate,
+    onStored,
+    onConnectionChange,
   }: ChangeSource<SyncedRecord>,
 ) => {
   const {dispatch, getState, persistence, scoutTeamId} = context;
@@ -73,8 +76,7 @@ export const subscribeToChanges = <SyncedRecord extends WorkspaceRecord>(
 
     // The cursor advances only past records that are stored.
     await persistence.confirmWrites(cache);
-    const receivedAt = Date.now();
-    dispatch(setLastSyncedAt(receivedAt));
+    onStored?.();
     const position = getCursorPosition();
     // Only a full download renews a cursor that expired during the subscription.
     if (position === null && !isFullDownload) {
@@ -85,7 +87,7 @@ export const subscribeToChanges = <SyncedRecord extends WorkspaceRecord>(
     dispatch(
       setChangeCursor({
         cacheName: cache.name,
-        cursor: {scoutTeamId, serverUpdatedAt, receivedAt},
+        cursor: {scoutTeamId, serverUpdatedAt, receivedAt: Date.now()},
       }),
     );
   };
@@ -109,6 +111,7 @@ export const subscribeToChanges = <SyncedRecord extends WorkspaceRecord>(
     {
       onData: changes => void storeChanges(changes).catch(reportFailure),
       onError: reportFailure,
+      onConnectionChange,
     },
   );
 };

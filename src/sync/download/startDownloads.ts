@@ -12,7 +12,12 @@ export const startDownloads = (
   const unsubscribeAll = () => {
     subscriptions.forEach(unsubscribe => unsubscribe());
     subscriptions = [];
-    context.dispatch(setServerConnection('connecting'));
+    context.dispatch(
+      setServerConnection({name: 'user', connection: 'connecting'}),
+    );
+    context.dispatch(
+      setServerConnection({name: 'cards', connection: 'connecting'}),
+    );
   };
 
   const subscribeAll = () => {

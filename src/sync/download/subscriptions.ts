@@ -8,6 +8,7 @@ import {robotProfileCache} from '../../store/robotProfiles/robotProfiles.slice';
 import {cardCache} from '../../store/scoutCards/scoutCards.slice';
 import {markCardsAsUploaded} from '../../store/scoutCards/scoutCards.thunks';
 import {applyProfile} from '../../store/session/session.thunks';
+import {setLastSyncedAt} from '../../store/syncStatus/syncCursors.slice';
 import {setServerConnection} from '../../store/syncStatus/syncStatus.slice';
 import {
   putScoutTeam,
@@ -29,20 +30,14 @@ const NEW_USER_PROFILE = {displayName: '', scoutTeamId: null};
  */
 export const subscribeToUser = (context: SyncContext) => {
   const {services, userId, dispatch, dispatchThunk} = context;
-  const markDisconnected = () => dispatch(setServerConnection('disconnected'));
 
   return subscribeWithRetry<User | null>(
     observer => services.users.subscribeToUser(userId, observer),
     {
-      onData: user => {
-        dispatch(setServerConnection('connected'));
-        dispatchThunk(applyProfile(user ?? NEW_USER_PROFILE));
-      },
-      onDisconnect: markDisconnected,
-      onError: error => {
-        markDisconnected();
-        reportSyncFailure(context, 'download:user', error);
-      },
+      onData: user => dispatchThunk(applyProfile(user ?? NEW_USER_PROFILE)),
+      onError: error => reportSyncFailure(context, 'download:user', error),
+      onConnectionChange: connection =>
+        dispatch(setServerConnection({name: 'user', connection})),
     },
   );
 };
@@ -92,6 +87,9 @@ export const subscribeToWorkspace = (
       selectCacheState: state => state.scoutCards,
       subscribe: services.scoutCards.subscribeToCards,
       onCacheUpdate: cardIds => dispatchThunk(markCardsAsUploaded(cardIds)),
+      onStored: () => dispatch(setLastSyncedAt(Date.now())),
+      onConnectionChange: connection =>
+        dispatch(setServerConnection({name: 'cards', connection})),
     }),
     subscribeToChanges(context, {
       cache: robotProfileCache,

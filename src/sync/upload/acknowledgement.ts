@@ -13,7 +13,10 @@ import type {SyncContext} from '../syncContext';
 
 /** The server's final answer to a batch. */
 export interface Acknowledgement {
-  cache: {name: string};
+  cache: {
+    name: string;
+    getAffectedIndexes?: (action: UnknownAction) => number[];
+  };
   /** Makes `cache` agree with the server. */
   cacheUpdate: UnknownAction;
   /** Set when the server kept another version than the one that was sent. */
@@ -57,7 +60,10 @@ export const acknowledgeEntries = async (
   const {dispatch, getState, persistence} = context;
   // The cache is stored first, so that a record is always in one of the two.
   dispatch(cacheUpdate);
-  await persistence.confirmWrites(cache);
+  await persistence.confirmWrites(
+    cache,
+    cache.getAffectedIndexes?.(cacheUpdate),
+  );
 
   const [unchangedEntries, changedEntries] = partition(sentEntries, entry =>
     isUnchanged(context, entry),

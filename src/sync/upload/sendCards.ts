@@ -2,15 +2,12 @@ import isEqual from 'lodash/isEqual';
 
 import type {ScoutCard} from '../../domain/scoutCard';
 import {applyTimeout} from '../../services/requestTimeout';
-import {
-  hasErrorCode,
-  hasFailureReason,
-  ServiceError,
-} from '../../services/serviceError';
+import {hasErrorCode, hasFailureReason} from '../../services/serviceError';
 import {cardCache} from '../../store/scoutCards/scoutCards.slice';
 import type {QueueEntryOf} from '../../store/syncQueue/queueEntry';
 import type {WorkspaceSyncContext} from '../syncContext';
 import type {Acknowledgement} from './acknowledgement';
+import {assertMembership, readForDiagnosis} from './denialDiagnosis';
 
 type CardEntry = QueueEntryOf<'card'>;
 
@@ -40,33 +37,15 @@ const acceptServerCard = (
   conflictNotice: getConflictNotice(sentCard, serverCard),
 });
 
-/** A failed diagnostic read proves nothing, so it always leads to a retry. */
-const readForDiagnosis = <Result>(request: Promise<Result>) =>
-  applyTimeout(request).catch((cause: unknown) => {
-    throw new ServiceError('unavailable', 'A diagnostic read failed', {cause});
-  });
-
 /** Rules give no reason for a denial, so it is derived from the server's state. */
 const diagnoseDenial = async (
-  {services, scoutTeamId, userId}: WorkspaceSyncContext,
+  context: WorkspaceSyncContext,
   {record: sentCard, existsOnServer}: CardEntry,
   denial: unknown,
 ) => {
-  if (
-    !(await readForDiagnosis(
-      services.memberships.getMembership(scoutTeamId, userId),
-    ))
-  ) {
-    throw new ServiceError(
-      'permission-denied',
-      `User ${userId} is not a member of ${scoutTeamId}`,
-      {
-        reason: 'notMember',
-      },
-    );
-  }
+  await assertMembership(context);
   const serverCard = await readForDiagnosis(
-    services.scoutCards.getCard(sentCard.id),
+    context.services.scoutCards.getCard(sentCard.id),
   );
   const isSuperseded = serverCard
     ? serverCard.updatedAt >= sentCard.updatedAt

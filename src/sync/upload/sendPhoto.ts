@@ -5,12 +5,14 @@ import {getPhotoKey} from '../../domain/photoChunk';
 import {applyTimeout} from '../../services/requestTimeout';
 import type {PhotosApi} from '../../services/serverServices';
 import {
+  hasErrorCode,
   hasFailureReason,
   isPermanentError,
   ServiceError,
 } from '../../services/serviceError';
 import {loadPhotoUri} from '../../store/photos/photoFiles.thunks';
-import type {SyncContext} from '../syncContext';
+import type {WorkspaceSyncContext} from '../syncContext';
+import {assertMembership} from './denialDiagnosis';
 
 const sendTombstone = async (photos: PhotosApi, tombstone: Photo) => {
   try {
@@ -23,19 +25,31 @@ const sendTombstone = async (photos: PhotosApi, tombstone: Photo) => {
   }
 };
 
+const uploadImage = async (context: WorkspaceSyncContext, photo: Photo) => {
+  const {services, dispatchThunk} = context;
+  const localUri = await dispatchThunk(loadPhotoUri(photo));
+  try {
+    return await services.photoStore.upload(localUri, getPhotoKey(photo));
+  } catch (error) {
+    if (hasErrorCode(error, 'permission-denied')) {
+      await assertMembership(context);
+    }
+    throw error;
+  }
+};
+
 /** Uploads the image and then its metadata. Resolves with the server's copy. */
 export const sendPhoto = async (
-  {services, dispatchThunk, isStopped}: SyncContext,
+  context: WorkspaceSyncContext,
   photo: Photo,
 ) => {
-  const {photos, photoStore} = services;
+  const {photos, photoStore} = context.services;
   if (photo.deleted) {
     return sendTombstone(photos, photo);
   }
 
-  const localUri = await dispatchThunk(loadPhotoUri(photo));
-  const remoteKey = await photoStore.upload(localUri, getPhotoKey(photo));
-  if (isStopped()) {
+  const remoteKey = await uploadImage(context, photo);
+  if (context.isStopped()) {
     throw new ServiceError(
       'cancelled',
       `Sync stopped during the upload of photo ${photo.id}`,

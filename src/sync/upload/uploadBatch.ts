@@ -1,7 +1,11 @@
 import noop from 'lodash/noop';
 
 import {applyTimeout} from '../../services/requestTimeout';
-import {hasErrorCode, isPermanentError} from '../../services/serviceError';
+import {
+  hasErrorCode,
+  hasFailureReason,
+  isPermanentError,
+} from '../../services/serviceError';
 import type {QueueEntry} from '../../store/syncQueue/queueEntry';
 import {reportSyncFailure, type WorkspaceSyncContext} from '../syncContext';
 import {acknowledgeEntries, failEntry} from './acknowledgement';
@@ -23,18 +27,20 @@ export const uploadBatch = async (
       // If the refresh fails too, the next attempt repeats it.
       await applyTimeout(context.services.auth.refreshIdToken()).catch(noop);
     }
+    const canBeEntrySpecific =
+      isPermanentError(error) || hasFailureReason(error, 'storageWriteFailed');
+    if (canBeEntrySpecific && batch.length > 1) {
+      return uploadIndividually(context, batch);
+    }
     if (!isPermanentError(error)) {
       return batch;
-    }
-    if (batch.length > 1) {
-      return uploadIndividually(context, batch);
     }
     failEntry(context, firstEntry, error);
     return [];
   }
 };
 
-/** A batch is atomic, so one invalid card would otherwise block the others. */
+/** A batch is atomic, so one invalid or unstorable card would otherwise block the others. */
 const uploadIndividually = async (
   context: WorkspaceSyncContext,
   batch: Batch,

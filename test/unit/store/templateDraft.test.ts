@@ -16,6 +16,7 @@ import {
   editTemplateDraft,
   publishTemplateDraft,
 } from '../../../src/store/fieldTemplates/templateDraft.thunks';
+import {leaveScoutTeam} from '../../../src/store/workspace/workspace.thunks';
 import {delayResponse, dropResponse} from '../../fakes/fakeNetwork';
 import {ADMIN, createField} from '../../fakes/records';
 import {advanceTime, installFakeClock} from '../support/clock';
@@ -82,6 +83,69 @@ describe('editTemplateDraft', () => {
     await client.setOnline(true);
 
     expect(getLabels()).toEqual(['Auto points', 'Cycles', 'Weight']);
+  });
+});
+
+describe("another admin's later change to a field", () => {
+  const receiveChange = changes => {
+    client.server.publishTemplate([createField({id: 'points', ...changes})]);
+    return client.setOnline(true);
+  };
+
+  it.each([{label: 'Renamed'}, {max: 50}, {archived: true}])(
+    'is published as %j, in the order of a draft that only moved the field',
+    async changes => {
+      await addField('Cycles');
+      await editDraft(fields => moveField(fields, 'points', 1));
+      await receiveChange(changes);
+
+      await publishDraft();
+      await advanceTime();
+
+      expect(client.server.templates.list()[2].fields).toMatchObject([
+        {id: 'Cycles'},
+        {id: 'points', ...changes},
+      ]);
+    },
+  );
+
+  it("does not replace the draft's own edit of that field", async () => {
+    await editDraft(fields =>
+      upsertField(fields, createField({id: 'points', label: 'Own label'})),
+    );
+
+    await receiveChange({label: 'Renamed'});
+
+    expect(getLabels()).toEqual(['Own label']);
+  });
+});
+
+describe('the end of the membership', () => {
+  beforeEach(async () => {
+    await addField('Cycles');
+    await client.setOnline(true);
+  });
+
+  const rejoinAsAdmin = async () => {
+    await advanceTime();
+    client.server.addMember(ADMIN, 'admin');
+    await advanceTime();
+  };
+
+  it('keeps the draft of a removed admin', async () => {
+    client.server.removeMember(ADMIN.id);
+
+    await rejoinAsAdmin();
+
+    expect(getLabels()).toEqual(['Auto points', 'Cycles']);
+  });
+
+  it('discards the draft of an admin who leaves', async () => {
+    await client.dispatch(leaveScoutTeam());
+
+    await rejoinAsAdmin();
+
+    expect(getLabels()).toEqual(['Auto points']);
   });
 });
 

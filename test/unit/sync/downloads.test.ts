@@ -1,7 +1,11 @@
 import {ServiceError} from '../../../src/services/serviceError';
 import {selectLatestTemplate} from '../../../src/store/fieldTemplates/fieldTemplates.selectors';
 import {resumeSync} from '../../../src/store/syncQueue/syncQueue.slice';
-import {selectLastSyncedAt} from '../../../src/store/syncStatus/syncStatus.selectors';
+import {
+  selectIsLive,
+  selectLastSyncedAt,
+  selectSyncPhase,
+} from '../../../src/store/syncStatus/syncStatus.selectors';
 import {
   selectAuthorName,
   selectIsAdmin,
@@ -187,6 +191,39 @@ describe('resubscription', () => {
 
     expect(jest.getTimerCount()).toBe(0);
     expect(client.server.emitter.listenerCount('change')).toBe(0);
+  });
+});
+
+describe('with a working user subscription', () => {
+  let client;
+
+  beforeEach(async () => {
+    client = await startClient({configure: stubCardSubscription});
+  });
+
+  it('is connecting until the card subscription delivers', async () => {
+    expect(client.select(selectSyncPhase)).toBe('connecting');
+
+    await deliverCards(client, []);
+
+    expect(client.select(selectSyncPhase)).toBe('upToDate');
+  });
+
+  it('is unreachable after an error of the card subscription', async () => {
+    await deliverCards(client, []);
+
+    failSubscription(client);
+
+    expect(client.select(selectSyncPhase)).toBe('unreachable');
+    expect(client.select(selectIsLive)).toBe(false);
+  });
+
+  it('sets no lastSyncedAt without a card snapshot', async () => {
+    failSubscription(client);
+
+    await advanceTime(600_000);
+
+    expect(client.select(selectLastSyncedAt)).toBeNull();
   });
 });
 

@@ -85,6 +85,15 @@ it('diagnoses the removal from a denied write before the user document changes',
   expect(client.getQueue()[0]).toMatchObject({kind: 'card', ...NOT_MEMBER});
 });
 
+it('diagnoses the removal from a denied photo chunk', async () => {
+  server.memberships.remove(getMembershipId(SCOUT_TEAM_ID, SCOUT.id));
+  client.services.photoStore.refuseUploads();
+
+  await advanceTime(5_000);
+
+  expect(client.getQueue()[1]).toMatchObject({kind: 'photo', ...NOT_MEMBER});
+});
+
 it('keeps the unsynced card, its template and the photo file after a restart', async () => {
   await removeMember();
 
@@ -188,6 +197,20 @@ describe('in another workspace', () => {
     expect(restarted.network.getRequests('writeCards')).toEqual([]);
     expect(restarted.network.getRequests('upload')).toEqual([]);
     expect(restarted.getQueue()).toMatchObject([NOT_MEMBER, NOT_MEMBER]);
+  });
+
+  it('keeps the records on leaving that workspace, and discards only its own', async () => {
+    client.network.intercept('saveRobotProfile', resetRequest);
+    await client.saveRobotNotes('Slow intake');
+
+    await client.dispatch(leaveScoutTeam());
+
+    expect(client.getQueue().map(({record}) => record.id)).toEqual([
+      cardId,
+      photoId,
+    ]);
+    expect(client.select(selectUnsyncedCounts).draftCount).toBe(1);
+    expect([...client.services.photoFiles.files.keys()]).toEqual([photoId]);
   });
 
   it("lists none of the records among that workspace's", () => {

@@ -1,6 +1,6 @@
 import {hasFailureReason} from '../../services/serviceError';
-import type {AppThunk} from '../../store/appThunk';
-import {sendRequest} from '../../store/session/sendRequest';
+import type {AppThunk} from '../appThunk';
+import {sendRequest} from './sendRequest';
 
 /** Resolves once a code is on its way to `email`, from this request or a recent one. */
 export const requestSignInCode =
