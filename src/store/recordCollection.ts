@@ -97,7 +97,7 @@ export const createRecordCollection = <StoredRecord>({
       return partition;
     };
 
-  // Memoized on `records`: redux-persist replaces each partition on a flush.
+  // Memoized on `records`: redux-persist replaces a partition when it flushes it.
   const listPartition = weakMapMemoize((records: RecordsById) =>
     Object.values(records),
   );

@@ -7,11 +7,7 @@ import {getPartitionKey, type StorageAdapter} from './storageAdapter';
 /** Returns every persisted slice to its initial state. */
 export const resetPersistedState = createAction('persistence/reset');
 
-const BROADCAST_ACTION_TYPES: string[] = [
-  PERSIST,
-  FLUSH,
-  resetPersistedState.type,
-];
+const BROADCAST_ACTION_TYPES: string[] = [PERSIST, resetPersistedState.type];
 
 interface PersistOptions {
   storage: StorageAdapter;
@@ -22,7 +18,7 @@ interface PersistOptions {
 export const persistSlice = <State>(
   {name, reducer}: {name: string; reducer: Reducer<State>},
   {storage, version}: PersistOptions,
-) => {
+): Reducer<State> => {
   const config = {
     key: name,
     keyPrefix: '',
@@ -34,9 +30,14 @@ export const persistSlice = <State>(
     serialize: false,
     deserialize: false,
   };
-  return persistReducer<State>(config, (state, action) =>
+  const persistedReducer = persistReducer<State>(config, (state, action) =>
     reducer(resetPersistedState.match(action) ? undefined : state, action),
   ) as Reducer<State>;
+  // Startup dispatches one REHYDRATE per row, and `persistReducer` copies its state on each.
+  return (state, action) =>
+    state && action.type === REHYDRATE && action.key !== name
+      ? state
+      : persistedReducer(state, action);
 };
 
 /**
@@ -53,9 +54,15 @@ export const persistCollection = <StoredRecord>(
     return {index, key, reducer: persistSlice({name: key, reducer}, options)};
   });
 
+  // Every Save and snapshot flushes, usually after a change to one partition.
+  const unflushedIndexes = new Set<number>();
+
   const getTargetPartitions = (action: UnknownAction) => {
     if (BROADCAST_ACTION_TYPES.includes(action.type)) {
       return partitions;
+    }
+    if (action.type === FLUSH) {
+      return partitions.filter(({index}) => unflushedIndexes.has(index));
     }
     if (action.type === REHYDRATE) {
       return partitions.filter(({key}) => key === action.key);
@@ -71,6 +78,10 @@ export const persistCollection = <StoredRecord>(
     const nextState = {...state};
     for (const {index, reducer} of targets) {
       nextState[index] = reducer(nextState[index], action);
+      unflushedIndexes.add(index);
+    }
+    if (action.type === FLUSH) {
+      unflushedIndexes.clear();
     }
     return nextState;
   };
