@@ -1,10 +1,11 @@
+import {saveRobotProfile} from '../../../src/store/robotProfiles/robotProfiles.thunks';
 import {selectNotices} from '../../../src/store/syncStatus/syncStatus.selectors';
 import {
   delayRequest,
   delayResponse,
   dropResponse,
 } from '../../fakes/fakeNetwork';
-import {SECOND_SCOUT} from '../../fakes/records';
+import {SEASON, SECOND_SCOUT, TEAM_NUMBER} from '../../fakes/records';
 import {advanceTime, installFakeClock} from '../support/clock';
 import {startClient, startOfflineClient} from '../support/fakeClient';
 
@@ -74,6 +75,36 @@ describe('two members edit one profile offline', () => {
 
     expectSyncedProfile([earlier, later], 'Fast climb, slow intake', []);
   });
+});
+
+it('merges a losing edit of only the drivetrain, without a notice', async () => {
+  const earlier = await startOfflineClient();
+  const later = await startClient({
+    server: earlier.server,
+    account: SECOND_SCOUT,
+  });
+  await earlier.dispatch(
+    saveRobotProfile(
+      {
+        season: SEASON,
+        teamNumber: TEAM_NUMBER,
+        drivetrain: 'Swerve',
+        notes: '',
+      },
+      undefined,
+    ),
+  );
+  await advanceTime(1_000);
+  await later.saveRobotNotes('Fast climb');
+  await advanceTime();
+
+  await earlier.setOnline(true);
+
+  expect(later.getRobotProfile()).toMatchObject({
+    drivetrain: 'Swerve',
+    notes: 'Fast climb',
+  });
+  expect(earlier.select(selectNotices)).toEqual([]);
 });
 
 describe("one member's edits do not conflict", () => {
