@@ -25,8 +25,10 @@ const rehydrateStore = async (store: Store) => {
     const pendingPersistor: Persistor = persistStore(store, null, () =>
       resolve(pendingPersistor),
     );
+    // Otherwise every rehydrated row starts a timer and is written back unchanged.
+    pendingPersistor.pause();
   });
-  await persistor.flush();
+  persistor.persist();
   return persistor;
 };
 
@@ -69,10 +71,7 @@ export const openStore = async (services: AppServices) => {
       }).prepend(createListenerMiddleware().middleware),
   });
 
-  // redux-persist writes every row back after rehydration, unchanged.
-  const persistor: Persistor = await adapter.runWithoutWrites(() =>
-    rehydrateStore(store),
-  );
+  const persistor: Persistor = await rehydrateStore(store);
 
   if (corruptRows.size > 0) {
     store.dispatch(addNotice(CORRUPT_DATA_NOTICE));

@@ -1,5 +1,5 @@
 import {createAction, type Reducer, type UnknownAction} from '@reduxjs/toolkit';
-import {FLUSH, PERSIST, persistReducer, REHYDRATE} from 'redux-persist';
+import {FLUSH, PAUSE, PERSIST, persistReducer, REHYDRATE} from 'redux-persist';
 
 import type {CollectionState, RecordCollection} from '../recordCollection';
 import {getPartitionKey, type StorageAdapter} from './storageAdapter';
@@ -7,7 +7,11 @@ import {getPartitionKey, type StorageAdapter} from './storageAdapter';
 /** Returns every persisted slice to its initial state. */
 export const resetPersistedState = createAction('persistence/reset');
 
-const BROADCAST_ACTION_TYPES: string[] = [PERSIST, resetPersistedState.type];
+const BROADCAST_ACTION_TYPES: string[] = [
+  PERSIST,
+  PAUSE,
+  resetPersistedState.type,
+];
 
 interface PersistOptions {
   storage: StorageAdapter;
