@@ -75,6 +75,14 @@ module.exports = defineConfig([
           alphabetize: {order: 'asc', caseInsensitive: true},
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'A phone cannot render a string outside a text component.',
+        },
+      ],
       'no-void': 'off',
       'react/react-in-jsx-scope': 'off',
     },

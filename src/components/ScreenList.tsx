@@ -1,15 +1,13 @@
-import {FlashList} from '@shopify/flash-list';
 import {type ReactNode, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
 
 import {radius, spacing} from '../theme/metrics';
 import {BottomInset} from './BottomInset';
 import {KeyboardScrollView} from './KeyboardScrollView';
 import {PanelSegment} from './PanelSegment';
 
-// By default FlashList keeps the first visible row in place, which would scroll
-// a row that is inserted at the top out of view.
-const POSITION_MAINTENANCE = {disabled: true};
+// In viewport heights. The default of 21 would mount most of a season's events.
+const WINDOW_SIZE = 5;
 
 export interface ListSection<Item> {
   title?: string;
@@ -49,13 +47,13 @@ export const ScreenList = <Item,>({
   header,
   emptyState,
   footer,
-  isRefreshing,
+  isRefreshing = false,
   onRefresh,
 }: Props<Item>) => {
   const rows = useMemo(() => sections.flatMap(createRows), [sections]);
 
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={row => getKey(row.item)}
       renderItem={({item: {item, ...segmentProps}}) => (
@@ -63,12 +61,20 @@ export const ScreenList = <Item,>({
           <PanelSegment {...segmentProps}>{renderRow(item)}</PanelSegment>
         </View>
       )}
-      maintainVisibleContentPosition={POSITION_MAINTENANCE}
+      windowSize={WINDOW_SIZE}
+      // On Android, clipping would detach the focused search input.
+      removeClippedSubviews={false}
       renderScrollComponent={KeyboardScrollView}
       keyboardDismissMode="on-drag"
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
-      progressViewOffset={radius.header}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            progressViewOffset={radius.header}
+          />
+        )
+      }
       ListHeaderComponent={
         <>
           {band}

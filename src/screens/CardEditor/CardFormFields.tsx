@@ -37,6 +37,7 @@ interface FieldListProps extends Pick<CardForm, 'fields' | 'listRef'> {
   footer?: ReactNode;
 }
 
+// FlashList, because FlatList cannot scroll to a field that it has not measured.
 const FieldList = memo(({fields, listRef, footer}: FieldListProps) => (
   <FlashList
     ref={listRef}

@@ -1,7 +1,7 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useMemo, useRef, useState, useCallback} from 'react';
 import {
   Animated,
+  FlatList,
   type ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -20,9 +20,9 @@ import {useHorizontalScroll} from './useHorizontalScroll';
 
 const TABLE_MARGIN = spacing.md;
 
-// By default FlashList follows the first visible row, so a card that changes
-// that row's rank would scroll the table.
-const POSITION_MAINTENANCE = {disabled: true};
+// The mounted rows, in viewport heights.
+const WINDOW_SIZE = 3;
+const INITIAL_ROW_COUNT = 12;
 
 const getRowKey = (row: CompiledRow) => String(row.team.number);
 
@@ -57,7 +57,7 @@ export const CompiledTable = ({
     layout.columns,
     viewportWidth,
   );
-  const listRef = useRef<FlashListRef<CompiledRow>>(null);
+  const listRef = useRef<FlatList<CompiledRow>>(null);
   const [dialogOptions, setDialogOptions] = useState<CellOptions | null>(null);
 
   const applySort = useCallback(
@@ -85,7 +85,7 @@ export const CompiledTable = ({
         onScroll={onScroll}>
         <View style={{width: layout.contentWidth}}>
           <TableHeader {...columnProps} onSort={applySort} />
-          <FlashList
+          <FlatList
             ref={listRef}
             testID="compiled-list"
             data={rows}
@@ -99,7 +99,13 @@ export const CompiledTable = ({
                 onShowOptions={setDialogOptions}
               />
             )}
-            maintainVisibleContentPosition={POSITION_MAINTENANCE}
+            getItemLayout={(_rows, index) => ({
+              index,
+              length: layout.rowHeight,
+              offset: index * layout.rowHeight,
+            })}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            windowSize={WINDOW_SIZE}
             // It would be drawn beside the last column, usually outside the viewport.
             showsVerticalScrollIndicator={false}
           />

@@ -29,10 +29,7 @@ export const setAppState = (status: AppStateStatus) =>
   );
 
 export const renderApp = async (services: FakeServices) => {
-  // On a phone, text outside a Text component is an error.
-  render(<App services={services} />, {
-    unstable_validateStringsRenderedWithinText: true,
-  });
+  render(<App services={services} />);
   // The store opens, and then sync starts.
   await advanceTime();
   await advanceTime();
