@@ -103,17 +103,21 @@ test('dragging a field by its handle changes the order on the card', async ({
   const getHandle = (label: string) =>
     page.getByRole('button', {name: `Reorder ${label}`});
 
-  await getHandle('Auto points').hover();
-  const {x, y, width, height} = await getHandle('Notes').boundingBox();
-  await page.mouse.down();
-  // A move before the drag is active would cancel it. An active row is scaled up.
-  await expect
-    .poll(async () => (await getHandle('Auto points').boundingBox()).width)
-    .toBeGreaterThan(width);
+  const getBox = (label: string) => getHandle(label).boundingBox();
+
+  // The list ignores a press until it has measured its rows, and a move before
+  // the drag is active cancels it. An active row is scaled up.
+  await expect(async () => {
+    await page.mouse.up();
+    await getHandle('Auto points').hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await getBox('Auto points')).width, {timeout: 3000})
+      .toBeGreaterThan((await getBox('Notes')).width);
+  }).toPass({timeout: 30_000});
+  const {x, y, width, height} = await getBox('Notes');
   await page.mouse.move(x + width / 2, y + height, {steps: 10});
-  await expect
-    .poll(async () => (await getHandle('Notes').boundingBox()).y)
-    .toBeLessThan(y);
+  await expect.poll(async () => (await getBox('Notes')).y).toBeLessThan(y);
   await page.mouse.up();
   await publishVersion(page, 2);
 

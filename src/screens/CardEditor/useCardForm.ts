@@ -53,6 +53,19 @@ export const useCardForm = ({
   const {haptics} = useServices();
   const listRef = useRef<FlashListRef<FieldDef>>(null);
 
+  const revealField = async (index: number) => {
+    await listRef.current?.scrollToIndex({
+      index,
+      viewOffset: -LIST_TOP_INSET,
+      animated: true,
+    });
+    // `scrollToIndex` stops at the end that the list had without error messages.
+    const layout = listRef.current?.getLayout(index);
+    if (layout) {
+      listRef.current?.scrollToOffset({offset: layout.y, animated: true});
+    }
+  };
+
   const submit = async () => {
     Keyboard.dismiss();
     const invalidIndex = fields.findIndex(field =>
@@ -61,11 +74,7 @@ export const useCardForm = ({
     await submitForm();
     if (invalidIndex >= 0) {
       haptics.playError();
-      void listRef.current?.scrollToIndex({
-        index: invalidIndex,
-        viewOffset: -LIST_TOP_INSET,
-        animated: true,
-      });
+      void revealField(invalidIndex);
     }
   };
 
