@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import type {FieldDef} from '../../src/domain/fieldTemplate';
+import {FIELD_DEFAULTS, type FieldDef} from '../../src/domain/fieldTemplate';
 import {callAs} from './accounts';
 import type {Workspace} from './workspaces';
 
@@ -11,13 +11,10 @@ const createField = (
   {options = [], ...field}: FieldInput,
   order: number,
 ): FieldDef => ({
+  ...FIELD_DEFAULTS,
   options,
   optionIds: options.map((_option, index) => `${field.id}-${index}`),
-  required: false,
-  min: null,
-  max: null,
   order,
-  archived: false,
   ...field,
 });
 

@@ -25,7 +25,7 @@ const EMAIL_MAX_LENGTH = 254;
 const EMAIL_MESSAGE = 'Enter one e-mail address, like you@school.org.';
 const SIGN_IN_CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code from the e-mail.`;
 
-export const emailSchema = createTextSchema(EMAIL_MAX_LENGTH)
+const emailSchema = createTextSchema(EMAIL_MAX_LENGTH)
   .transform((value: unknown) =>
     typeof value === 'string' ? value.toLowerCase() : value,
   )

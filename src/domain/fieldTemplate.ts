@@ -43,6 +43,13 @@ export interface TemplateSubmission extends WorkspaceRecord {
   fields: FieldDef[];
 }
 
+export const FIELD_DEFAULTS = {
+  required: false,
+  min: null,
+  max: null,
+  archived: false,
+} satisfies Partial<FieldDef>;
+
 export const DEFAULT_COUNTER_RANGE = {min: 0, max: 999};
 export const RATING_RANGE = {min: 1, max: 5};
 export const TEXT_MAX_LENGTH = {shortText: 120, longText: 2000};

@@ -51,7 +51,7 @@ export interface Enrollment {
 export const FORMER_MEMBER_NAME = 'Former member';
 
 export const MEMBER_LIMIT = 200;
-export const TEAM_NAME_MIN_LENGTH = 3;
+const TEAM_NAME_MIN_LENGTH = 3;
 export const TEAM_NAME_MAX_LENGTH = 40;
 export const INVITE_CODE_LENGTH = 6;
 

@@ -1,6 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 
-import type {FieldDef} from './fieldTemplate';
+import {FIELD_DEFAULTS, type FieldDef} from './fieldTemplate';
 
 type StarterField = Pick<FieldDef, 'label' | 'type'> & Partial<FieldDef>;
 
@@ -32,13 +32,10 @@ export const STARTER_FIELD_COUNT = STARTER_FIELDS.length;
 
 export const createStarterFields = (): FieldDef[] =>
   STARTER_FIELDS.map(({options = [], ...field}, order) => ({
+    ...FIELD_DEFAULTS,
     id: generateUuid(),
     options,
     optionIds: options.map(() => generateUuid()),
-    required: false,
-    min: null,
-    max: null,
     order,
-    archived: false,
     ...field,
   }));

@@ -12,8 +12,7 @@ import {
   type ServiceErrorCode,
 } from './serviceError';
 
-export const NO_CONNECTION_MESSAGE =
-  'No connection. Try again when you have signal.';
+const NO_CONNECTION_MESSAGE = 'No connection. Try again when you have signal.';
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 

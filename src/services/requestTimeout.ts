@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 
 import {ServiceError} from './serviceError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * Rejects with `deadline-exceeded` after `timeoutMs`. Firestore lite has no

@@ -8,8 +8,8 @@ import {type Persistor, persistStore} from 'redux-persist';
 import type {AppServices} from '../services/appServices';
 import type {Persistence} from './appThunk';
 import {resetPersistedState} from './persistence/persistedReducers';
-import {moveRowsToBackup, readStoredRows} from './persistence/readStoredRows';
 import {createStorageAdapter} from './persistence/storageAdapter';
+import {moveRowsToBackup, readStoredRows} from './persistence/storedRows';
 import {createRootReducer} from './rootReducer';
 import {removeObsoleteDrafts} from './scoutCards/cardDrafts.thunks';
 import {addNotice} from './syncStatus/notices.slice';
@@ -37,7 +37,7 @@ export const openStore = async (services: AppServices) => {
   const {storage} = services;
   const {rows, corruptRows} = await readStoredRows(storage);
   if (corruptRows.size > 0) {
-    // A cursor vouches for the cached rows, so it is removed before they are.
+    // Cursors are removed first: one that outlasts a cache row skips its records.
     await storage.removeItem(syncCursorsSlice.name);
     rows.delete(syncCursorsSlice.name);
     await moveRowsToBackup(storage, corruptRows);

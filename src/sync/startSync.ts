@@ -7,9 +7,9 @@ import {
 import {applyAuthUser} from '../store/session/session.thunks';
 import {resumeSync} from '../store/syncQueue/syncQueue.slice';
 import {selectIsReportedOnline} from '../store/syncStatus/syncStatus.selectors';
-import {setOnline} from '../store/syncStatus/syncStatus.slice';
+import {setReportedOnline} from '../store/syncStatus/syncStatus.slice';
+import {reportSyncFailure} from './reportSyncFailure';
 import {subscribeToSelector} from './storeListeners';
-import {reportSyncFailure} from './syncContext';
 import {startSyncSession} from './syncSession';
 
 /** `userId` is null until Auth has restored the user who owns the queue. */
@@ -39,7 +39,7 @@ export const startSync = (runtime: AppRuntime) => {
     subscribeToSelector(store, selectSyncTarget, replaceSession),
     services.connectivity.subscribe(isOnline => {
       const isReconnect = isOnline && !selectIsReportedOnline(store.getState());
-      store.dispatch(setOnline(isOnline));
+      store.dispatch(setReportedOnline(isOnline));
       if (isReconnect) {
         store.dispatch(resumeSync());
       }

@@ -1,6 +1,5 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 
-import {isConnectionError, ServiceError} from '../services/serviceError';
 import type {AppDispatch, ThunkDependencies} from '../store/appThunk';
 import type {RootState} from '../store/rootReducer';
 
@@ -17,18 +16,3 @@ export interface SyncContext extends ThunkDependencies {
 export interface WorkspaceSyncContext extends SyncContext {
   scoutTeamId: string;
 }
-
-/** Reports every failure except a missing connection, which is normal at a venue. */
-export const reportSyncFailure = (
-  {services}: Pick<SyncContext, 'services'>,
-  operation: string,
-  error: unknown,
-) => {
-  if (!isConnectionError(error)) {
-    const code =
-      error instanceof ServiceError
-        ? (error.reason ?? error.code)
-        : 'unexpected';
-    services.crashReporter.reportSyncFailure({operation, code});
-  }
-};

@@ -7,7 +7,7 @@ import type {FakeNetwork} from './fakeNetwork';
 import {createFakePhotoFiles} from './fakePhotoFiles';
 import {createFakeStorage} from './fakeStorage';
 
-export const PICKED_IMAGE_BASE64 = 'cGlja2VkIGltYWdl';
+const PICKED_IMAGE_BASE64 = 'cGlja2VkIGltYWdl';
 
 export const createFakeDevice = (network: FakeNetwork) => {
   const photoFiles = createFakePhotoFiles();

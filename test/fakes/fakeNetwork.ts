@@ -2,7 +2,7 @@ import {ServiceError} from '../../src/services/serviceError';
 import {createFakeConnectivity} from './fakeConnectivity';
 
 /** Decides what happens to one request. `send` delivers it to the server. */
-export type Interceptor = (send: () => unknown, input: unknown) => unknown;
+type Interceptor = (send: () => unknown, input: unknown) => unknown;
 
 const createConnectionError = () =>
   new ServiceError('unavailable', 'The connection was reset');

@@ -11,14 +11,14 @@ export const createFakeSubscriptions = (
   network: FakeNetwork,
   getUserId: () => string,
 ) => {
-  const listen = (
+  const subscribeToServer = (
     observer,
     scoutTeamId: string | null,
     deliverSnapshot: () => void,
   ) => {
     let isActive = true;
 
-    const evaluate = async () => {
+    const notifyObserver = async () => {
       await Promise.resolve();
       if (!isActive) {
         return;
@@ -41,23 +41,24 @@ export const createFakeSubscriptions = (
       }
     };
 
-    const unsubscribeFromNetwork = network.connectivity.subscribe(evaluate);
-    server.emitter.on('change', evaluate);
+    const unsubscribeFromNetwork =
+      network.connectivity.subscribe(notifyObserver);
+    server.emitter.on('change', notifyObserver);
     const unsubscribe = () => {
       isActive = false;
       unsubscribeFromNetwork();
-      server.emitter.off('change', evaluate);
+      server.emitter.off('change', notifyObserver);
     };
     return unsubscribe;
   };
 
-  const listenToResult = (
+  const subscribeToResult = (
     observer,
     scoutTeamId: string | null,
     readResult: () => unknown,
   ) => {
     let deliveredResult;
-    return listen(observer, scoutTeamId, () => {
+    return subscribeToServer(observer, scoutTeamId, () => {
       const result = readResult();
       if (!isEqual(result, deliveredResult)) {
         deliveredResult = result;
@@ -68,15 +69,15 @@ export const createFakeSubscriptions = (
 
   return {
     subscribeToUser: (userId, observer) =>
-      listenToResult(observer, null, () => server.users.get(userId)),
+      subscribeToResult(observer, null, () => server.users.get(userId)),
 
     subscribeToScoutTeam: (scoutTeamId, observer) =>
-      listenToResult(observer, scoutTeamId, () =>
+      subscribeToResult(observer, scoutTeamId, () =>
         server.scoutTeams.get(scoutTeamId),
       ),
 
     createWorkspaceSubscription: collection => (scoutTeamId, observer) =>
-      listenToResult(observer, scoutTeamId, () =>
+      subscribeToResult(observer, scoutTeamId, () =>
         collection.list().filter(record => record.scoutTeamId === scoutTeamId),
       ),
 
@@ -85,7 +86,7 @@ export const createFakeSubscriptions = (
       ({scoutTeamId, updatedAfter}, observer) => {
         const deliveredDocuments = new WeakSet();
         let isFirstSnapshot = true;
-        return listen(observer, scoutTeamId, () => {
+        return subscribeToServer(observer, scoutTeamId, () => {
           const changes = {records: [], maxServerUpdatedAt: 0};
           for (const document of collection.documents.values()) {
             const isMatch =

@@ -1,5 +1,9 @@
 import type {DirectoryEvent, DirectoryTeam} from '../../src/domain/directory';
-import type {FieldDef, FieldTemplate} from '../../src/domain/fieldTemplate';
+import {
+  FIELD_DEFAULTS,
+  type FieldDef,
+  type FieldTemplate,
+} from '../../src/domain/fieldTemplate';
 import type {Photo} from '../../src/domain/photo';
 import type {ScoutCard} from '../../src/domain/scoutCard';
 
@@ -26,6 +30,7 @@ let lastId = 0;
 const generateId = (prefix: string) => `${prefix}-${++lastId}`;
 
 export const createField = (overrides: Partial<FieldDef> = {}): FieldDef => ({
+  ...FIELD_DEFAULTS,
   id: generateId('field'),
   label: 'Auto points',
   type: 'counter',
@@ -33,11 +38,7 @@ export const createField = (overrides: Partial<FieldDef> = {}): FieldDef => ({
   optionIds: (overrides.options ?? []).map(
     (_option, index) => `option-${index}`,
   ),
-  required: false,
-  min: null,
-  max: null,
   order: 0,
-  archived: false,
   ...overrides,
 });
 

@@ -2,12 +2,6 @@ import times from 'lodash/times';
 
 import {auth, firestore} from '../../functions/src/firebaseAdmin';
 import {closeWorkspace} from '../../functions/src/scoutTeams/workspaceDeletion';
-import {createCaller, expectRejection} from './support/client';
-import {
-  readDocument,
-  readWorkspaceRecords,
-  writeRecords,
-} from './support/database';
 import {
   buildCard,
   buildFollowedEvent,
@@ -15,7 +9,13 @@ import {
   buildRobotEdit,
   buildSubmission,
   buildTeamInput,
-} from './support/records';
+} from '../support/emulatorRecords';
+import {createCaller, expectRejection} from './support/client';
+import {
+  readDocument,
+  readWorkspaceRecords,
+  writeRecords,
+} from './support/database';
 import {
   createWorkspace,
   joinWithCode,
@@ -70,13 +70,21 @@ describe('deleteAccount', () => {
     });
   };
 
-  it('deletes an account with no workspace, and accepts a replay', async () => {
+  it('deletes an account with no workspace', async () => {
     const caller = await createCaller();
 
     await caller.call('deleteAccount', {deleteWorkspace: false});
-    await caller.call('deleteAccount', {deleteWorkspace: false});
 
     await expectAccountDeleted(caller.id);
+  });
+
+  it('accepts a replay', async () => {
+    const caller = await createCaller();
+    await caller.call('deleteAccount', {deleteWorkspace: false});
+
+    expect(
+      await caller.call('deleteAccount', {deleteWorkspace: false}),
+    ).toBeNull();
   });
 
   it("deletes a scout's membership and keeps their cards", async () => {

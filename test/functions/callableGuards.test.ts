@@ -1,13 +1,5 @@
 import {type CallableName, callableSchemas} from '../../src/domain/callables';
 import {
-  callFunction,
-  createCaller,
-  createEmail,
-  expectParameterError,
-  expectRejection,
-} from './support/client';
-import {readDocument, writeRecords} from './support/database';
-import {
   buildCard,
   buildColorsChange,
   buildFollowedEvent,
@@ -16,7 +8,15 @@ import {
   buildSubmission,
   buildTeamInput,
   buildTombstone,
-} from './support/records';
+} from '../support/emulatorRecords';
+import {
+  callFunction,
+  createCaller,
+  createEmail,
+  expectParameterError,
+  expectRejection,
+} from './support/client';
+import {readDocument, writeRecords} from './support/database';
 import {
   createWorkspace,
   readAllWorkspaceDocuments,

@@ -3,9 +3,9 @@ import {randomUUID} from 'node:crypto';
 import times from 'lodash/times';
 
 import {HOUR_MS} from '../../functions/src/common/durations';
+import {buildMembership} from '../support/emulatorRecords';
 import {collectOutcomes, createCaller, expectRejection} from './support/client';
 import {readDocument, writeDocument, writeRecords} from './support/database';
-import {buildMembership} from './support/records';
 import {createWorkspace, joinWithCode, readRoles} from './support/workspace';
 
 // No generated code contains 0.

@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 
+import {buildPhoto, buildTombstone} from '../support/emulatorRecords';
 import {
   collectOutcomes,
   expectParameterError,
@@ -10,7 +11,6 @@ import {
   readWorkspaceRecords,
   writeRecords,
 } from './support/database';
-import {buildPhoto, buildTombstone} from './support/records';
 import {createWorkspace, writeChunk} from './support/workspace';
 
 let scoutTeamId: string;
@@ -165,7 +165,13 @@ describe('deletePhoto before savePhoto', () => {
 describe('a stored photo', () => {
   beforeEach(() => savePhoto());
 
-  it('is deleted by its author, who can replay the call', async () => {
+  it('is deleted by its author', async () => {
+    await author.call('deletePhoto', tombstone);
+
+    await expectPhotoDeleted();
+  });
+
+  it('stays deleted on a replay of the deletion', async () => {
     await author.call('deletePhoto', tombstone);
 
     expect(await author.call('deletePhoto', tombstone)).toEqual(tombstone);

@@ -1,9 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 
+import {createField} from '../fakes/records';
+import {buildSubmission} from '../support/emulatorRecords';
 import {expectParameterError, expectRejection} from './support/client';
 import {readDocument, readWorkspaceRecords} from './support/database';
-import {buildField, buildSubmission} from './support/records';
 import {createWorkspace} from './support/workspace';
 
 let scoutTeamId: string;
@@ -19,11 +20,14 @@ const publishFields = (fields, caller = admin) =>
 
 const readTemplates = () => readWorkspaceRecords('fieldTemplates', scoutTeamId);
 
-const buildFields = (fieldCount: number, overrides = {}) =>
-  times(fieldCount, index => buildField(`Field ${index}`, overrides));
+const createFields = (fieldCount: number, overrides = {}) =>
+  times(fieldCount, index =>
+    createField({label: `Field ${index}`, ...overrides}),
+  );
 
-const buildChoiceField = (options: string[]) =>
-  buildField('Climb', {
+const createChoiceField = (options: string[]) =>
+  createField({
+    label: 'Climb',
     type: 'single',
     options,
     optionIds: times(options.length, String),
@@ -31,7 +35,7 @@ const buildChoiceField = (options: string[]) =>
 
 it('stores the first submission as version 1', async () => {
   const submission = buildSubmission(scoutTeamId, [
-    buildChoiceField(['Low', 'High']),
+    createChoiceField(['Low', 'High']),
   ]);
 
   const template = await admin.call('publishTemplate', submission);
@@ -55,7 +59,7 @@ it('creates no version on a replay', async () => {
 });
 
 it('renames a field in version 2 and keeps version 1', async () => {
-  const field = buildField('Auto points');
+  const field = createField({label: 'Auto points'});
   const renamedField = {...field, label: 'Autonomous points'};
   const firstTemplate = await publishFields([field]);
 
@@ -68,12 +72,15 @@ it('renames a field in version 2 and keeps version 1', async () => {
 
 it('gives concurrent publishes consecutive versions and loses no field', async () => {
   const otherAdmin = await addAdmin();
-  const sharedField = buildField('Auto points');
+  const sharedField = createField({label: 'Auto points'});
   await publishFields([sharedField]);
 
   const results = await Promise.all([
-    publishFields([sharedField, buildField('Cycles', {order: 1})]),
-    publishFields([sharedField, buildField('Cycles', {order: 1})], otherAdmin),
+    publishFields([sharedField, createField({label: 'Cycles', order: 1})]),
+    publishFields(
+      [sharedField, createField({label: 'Cycles', order: 1})],
+      otherAdmin,
+    ),
   ]);
 
   expect(sortBy(results, 'version')).toMatchObject([
@@ -90,7 +97,7 @@ it('gives concurrent publishes consecutive versions and loses no field', async (
 });
 
 it("rejects a change of a published field's type", async () => {
-  const field = buildField('Auto points');
+  const field = createField({label: 'Auto points'});
   await publishFields([field]);
 
   await expectRejection(
@@ -101,20 +108,20 @@ it("rejects a change of a published field's type", async () => {
 });
 
 it.each([
-  ['100 active fields', buildFields(100)],
-  ['200 fields', [...buildFields(1), ...buildFields(199, {archived: true})]],
+  ['100 active fields', createFields(100)],
+  ['200 fields', [...createFields(1), ...createFields(199, {archived: true})]],
 ])('rejects a merge that exceeds %s', async (_, fieldsAtLimit) => {
   await publishFields(fieldsAtLimit);
 
   await expectRejection(
-    publishFields([buildField('Cycles')]),
+    publishFields([createField({label: 'Cycles'})]),
     'FAILED_PRECONDITION',
     'fieldLimit',
   );
 });
 
 it("neither returns nor overwrites another workspace's template", async () => {
-  const template = await publishFields(buildFields(1));
+  const template = await publishFields(createFields(1));
   const otherWorkspace = await createWorkspace();
   const submission = {
     ...buildSubmission(otherWorkspace.scoutTeamId),
@@ -129,25 +136,37 @@ it("neither returns nor overwrites another workspace's template", async () => {
 });
 
 it.each([
-  ['no active field', 'fields', buildFields(1, {archived: true})],
-  ['101 active fields', 'fields', buildFields(101)],
-  ['an empty label', 'fields[0].label', [buildField(' ')]],
-  ['a label of 61 characters', 'fields[0].label', [buildField('x'.repeat(61))]],
-  ['a duplicate label', 'fields', [buildField('Climb'), buildField('climb ')]],
-  ['an empty option', 'fields[0].options[1]', [buildChoiceField(['Low', ''])]],
+  ['no active field', 'fields', createFields(1, {archived: true})],
+  ['101 active fields', 'fields', createFields(101)],
+  ['an empty label', 'fields[0].label', [createField({label: ' '})]],
+  [
+    'a label of 61 characters',
+    'fields[0].label',
+    [createField({label: 'x'.repeat(61)})],
+  ],
+  [
+    'a duplicate label',
+    'fields',
+    [createField({label: 'Climb'}), createField({label: 'climb '})],
+  ],
+  ['an empty option', 'fields[0].options[1]', [createChoiceField(['Low', ''])]],
   [
     'an option of 61 characters',
     'fields[0].options[1]',
-    [buildChoiceField(['Low', 'x'.repeat(61)])],
+    [createChoiceField(['Low', 'x'.repeat(61)])],
   ],
   [
     'a duplicate option',
     'fields[0].options[1]',
-    [buildChoiceField(['Low', 'low'])],
+    [createChoiceField(['Low', 'low'])],
   ],
-  ['1 option', 'fields[0].options', [buildChoiceField(['Low'])]],
-  ['21 options', 'fields[0].options', [buildChoiceField(times(21, String))]],
-  ['min above max', 'fields[0].min', [buildField('Cycles', {min: 6, max: 5})]],
+  ['1 option', 'fields[0].options', [createChoiceField(['Low'])]],
+  ['21 options', 'fields[0].options', [createChoiceField(times(21, String))]],
+  [
+    'min above max',
+    'fields[0].min',
+    [createField({label: 'Cycles', min: 6, max: 5})],
+  ],
   ['a null field', 'fields[0]', [null]],
 ])('rejects %s, naming %s', async (_, parameter, fields) => {
   await expectParameterError(publishFields(fields), parameter);

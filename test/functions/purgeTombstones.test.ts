@@ -6,6 +6,7 @@ import {deleteDocuments} from '../../functions/src/common/deleteDocuments';
 import {HOUR_MS} from '../../functions/src/common/durations';
 import {firestore} from '../../functions/src/firebaseAdmin';
 import {purgeTombstones} from '../../functions/src/retention/purgeTombstones';
+import {buildPhoto} from '../support/emulatorRecords';
 import {
   readDocument,
   readWorkspaceRecords,
@@ -13,7 +14,6 @@ import {
   writeDocument,
   writeRecords,
 } from './support/database';
-import {buildPhoto} from './support/records';
 import {writeChunk} from './support/workspace';
 
 // The emulator runs no schedules.

@@ -1,6 +1,7 @@
+import {SEASON, TEAM_NUMBER} from '../fakes/records';
+import {buildRobotEdit, UPDATED_AT} from '../support/emulatorRecords';
 import {expectParameterError} from './support/client';
 import {matchStoredRecord, readWorkspaceRecords} from './support/database';
-import {buildRobotEdit, UPDATED_AT} from './support/records';
 import {createWorkspace} from './support/workspace';
 
 const EARLIER_EDIT = {notes: 'Slow climb', updatedAt: UPDATED_AT + 1};
@@ -25,10 +26,10 @@ it('stores a first edit without baseUpdatedAt and resolvedNotes', async () => {
 
   expect(profile).toEqual({
     ...EARLIER_EDIT,
-    id: `${scoutTeamId}_2026_254`,
+    id: `${scoutTeamId}_${SEASON}_${TEAM_NUMBER}`,
     scoutTeamId,
-    season: 2026,
-    teamNumber: 254,
+    season: SEASON,
+    teamNumber: TEAM_NUMBER,
     drivetrain: 'Swerve',
     conflictingNotes: [],
   });
@@ -81,9 +82,10 @@ it('writes nothing on a replay', async () => {
   expect(await readProfiles()).toEqual(storedProfiles);
 });
 
-it.each([{id: 'other-workspace_2026_254'}, {season: 2025}, {teamNumber: 1678}])(
-  'rejects an id that does not match the other keys: %j',
-  async overrides => {
-    await expectParameterError(saveProfile(overrides), 'id');
-  },
-);
+it.each([
+  {id: `other-workspace_${SEASON}_${TEAM_NUMBER}`},
+  {season: 2025},
+  {teamNumber: 1678},
+])('rejects an id that does not match the other keys: %j', async overrides => {
+  await expectParameterError(saveProfile(overrides), 'id');
+});

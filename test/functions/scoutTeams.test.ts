@@ -1,11 +1,15 @@
 import {
+  buildColorsChange,
+  buildTeamInput,
+  UPDATED_AT,
+} from '../support/emulatorRecords';
+import {
   collectOutcomes,
   createCaller,
   expectParameterError,
   expectRejection,
 } from './support/client';
 import {readDocument} from './support/database';
-import {buildColorsChange, buildTeamInput, UPDATED_AT} from './support/records';
 import {createWorkspace, readInviteCodes} from './support/workspace';
 
 const INVITE_CODE_PATTERN = /^[2-9A-HJ-NP-Z]{6}$/;

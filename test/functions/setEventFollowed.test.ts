@@ -1,6 +1,6 @@
+import {buildFollowedEvent, UPDATED_AT} from '../support/emulatorRecords';
 import {expectParameterError} from './support/client';
 import {readWorkspaceRecords} from './support/database';
-import {buildFollowedEvent, UPDATED_AT} from './support/records';
 import {createWorkspace} from './support/workspace';
 
 let scout;

@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
 
+import {buildCard, UPDATED_AT} from '../support/emulatorRecords';
 import {expectParameterError, expectRejection} from './support/client';
 import {
   matchStoredRecord,
   readDocument,
   writeRecords,
 } from './support/database';
-import {buildCard, UPDATED_AT} from './support/records';
 import {createWorkspace} from './support/workspace';
 
 let workspace;

@@ -20,7 +20,7 @@ import {
   buildChunk,
   buildMembership,
   buildPhoto,
-} from '../functions/support/records';
+} from '../support/emulatorRecords';
 import {
   type Actor,
   getFirestore,

@@ -13,7 +13,7 @@ import {
   getChunkId,
   getPossibleChunkIds,
 } from '../../src/domain/photoChunk';
-import {buildChunk, buildPhoto} from '../functions/support/records';
+import {buildChunk, buildPhoto} from '../support/emulatorRecords';
 import {
   type Actor,
   getFirestore,

@@ -15,7 +15,7 @@ import times from 'lodash/times';
 import {TEAM_NUMBER_MAX} from '../../src/domain/directory';
 import {TOTAL_FIELD_LIMIT} from '../../src/domain/fieldTemplateSchema';
 import {scoutCardSchema} from '../../src/domain/scoutCard';
-import {buildCard, UPDATED_AT} from '../functions/support/records';
+import {buildCard, UPDATED_AT} from '../support/emulatorRecords';
 import {
   type Actor,
   getFirestore,

@@ -1,7 +1,7 @@
 import {collections} from '../../dev/backend/admin';
 import {setChangeCursor} from '../../src/store/syncStatus/syncCursors.slice';
 import {selectNotices} from '../../src/store/syncStatus/syncStatus.selectors';
-import {DAY_MS, runWithClockSkew} from '../unit/support/clock';
+import {DAY_MS, runWithClockSkew} from '../support/clock';
 import {reconnectInOrder, startTwoClients} from './support/workspaceFixture';
 
 let workspace;
@@ -50,14 +50,18 @@ it.each([
 ])(
   "replaces the %s's offline edit with the %s's later one, which uploads %s",
   async (earlierName, laterName, position) => {
-    const [earlier, later] = getClients(earlierName, laterName);
+    const [earlierClient, laterClient] = getClients(earlierName, laterName);
     const cardId = await addSharedCard();
     await disconnectBoth();
-    await earlier.editCard(cardId, {points: 2});
-    await runWithClockSkew(1_000, () => later.editCard(cardId, {points: 3}));
+    await earlierClient.editCard(cardId, {points: 2});
+    await runWithClockSkew(1_000, () =>
+      laterClient.editCard(cardId, {points: 3}),
+    );
 
     await reconnectInOrder(
-      position === 'first' ? [later, earlier] : [earlier, later],
+      position === 'first'
+        ? [laterClient, earlierClient]
+        : [earlierClient, laterClient],
     );
 
     await expectOneCardEverywhere(3);

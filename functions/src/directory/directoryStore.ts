@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
 import type {
@@ -38,9 +39,7 @@ export const openDirectoryStore = async (currentSeason: number) => {
 
   const getStatus = (): StoredStatus => ({
     currentSeason,
-    seasons: union(storedStatus?.seasons, [currentSeason]).sort(
-      (a, b) => a - b,
-    ),
+    seasons: sortBy(union(storedStatus?.seasons, [currentSeason])),
     updatedAt: storedStatus?.updatedAt ?? 0,
     resumeTeamNumber: storedStatus?.resumeTeamNumber ?? 1,
   });

@@ -1,6 +1,7 @@
 import {defineSecret, defineString} from 'firebase-functions/params';
 import {onSchedule} from 'firebase-functions/scheduler';
 
+import {SECOND_MS} from '../common/durations';
 import {importDirectory} from './importDirectory';
 
 const TIMEOUT_SECONDS = 1800;
@@ -26,6 +27,7 @@ export const refreshDirectory = onSchedule(
     importDirectory({
       baseUrl: tbaBaseUrl.value(),
       apiKey: tbaApiKey.value(),
-      deadline: Date.now() + (TIMEOUT_SECONDS - DEADLINE_MARGIN_SECONDS) * 1000,
+      deadline:
+        Date.now() + (TIMEOUT_SECONDS - DEADLINE_MARGIN_SECONDS) * SECOND_MS,
     }),
 );

@@ -18,7 +18,7 @@ import {createProfileLink, createWebsiteLink} from './socialLinks';
 
 // Each parser throws a `ValidationError` for a malformed record.
 
-export type EventDetails = Omit<DirectoryEvent, 'teamNumbers' | 'updatedAt'>;
+type EventDetails = Omit<DirectoryEvent, 'teamNumbers' | 'updatedAt'>;
 
 const TEAM_PAGE_SIZE = 500;
 

@@ -1,10 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import type {RootState} from '../rootReducer';
-import {
-  createQueuedRecordsSelector,
-  overlayRecords,
-} from '../syncQueue/syncQueue.selectors';
+import {overlayRecords} from '../syncQueue/overlayRecords';
+import {createQueuedRecordsSelector} from '../syncQueue/syncQueue.selectors';
 import {followCache} from './followedEvents.slice';
 
 export const selectFollowedEventKeys = createSelector(

@@ -2,9 +2,9 @@ import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
 
 import type {RootState} from '../rootReducer';
+import {overlayRecords} from '../syncQueue/overlayRecords';
 import {
   createQueuedRecordsSelector,
-  overlayRecords,
   selectQueueEntry,
 } from '../syncQueue/syncQueue.selectors';
 import {photoCache} from './photos.slice';
@@ -47,10 +47,9 @@ export const selectTeamPhotos = createSelector(
 export const selectEventPhotoCounts = createSelector(
   [selectPhotos, (_state: RootState, eventKey: string) => eventKey],
   (photos, eventKey) => {
+    const eventPhotos = photos.filter(photo => photo.eventKey === eventKey);
     const photoCounts = new Map<number, number>();
-    for (const {teamNumber} of photos.filter(
-      photo => photo.eventKey === eventKey,
-    )) {
+    for (const {teamNumber} of eventPhotos) {
       photoCounts.set(teamNumber, (photoCounts.get(teamNumber) ?? 0) + 1);
     }
     return photoCounts;

@@ -6,9 +6,9 @@ import orderBy from 'lodash/orderBy';
 import type {ScoutCard} from '../../domain/scoutCard';
 import type {RootState} from '../rootReducer';
 import {selectScoutTeamId} from '../session/session.selectors';
+import {overlayRecords} from '../syncQueue/overlayRecords';
 import {
   createQueuedRecordsSelector,
-  overlayRecords,
   selectQueueEntry,
 } from '../syncQueue/syncQueue.selectors';
 import {cardCache, cardDrafts} from './scoutCards.slice';
@@ -23,6 +23,7 @@ export const selectSavedCard = (state: RootState, cardId: string) =>
   selectQueueEntry(state, 'card', cardId)?.record ??
   selectCachedCard(state, cardId);
 
+// `shallowEqual` converts each index to a string, which is six times slower without a JIT.
 const haveSameItems = (first: ScoutCard[], second: ScoutCard[]) =>
   first.length === second.length &&
   first.every((card, index) => card === second[index]);

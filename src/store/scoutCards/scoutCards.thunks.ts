@@ -28,7 +28,7 @@ const enqueueCard =
           existsOnServer || Boolean(cachedCard ?? entry?.existsOnServer),
       }),
     );
-    // Only now: until the entry is stored, the draft is the only copy.
+    // The draft is the only copy in storage until the entry is written.
     dispatch(cardDrafts.removeRecords([card.id]));
   };
 

@@ -36,7 +36,7 @@ const deleteLocalFiles =
     ]);
   };
 
-/** Wipes the previous user's data, and gives the device to the signed-in user. */
+/** Wipes the previous user's data, and makes the signed-in user the `dataOwner`. */
 export const replaceDataOwner =
   (): AppThunk =>
   async (dispatch, getState, {persistence}) => {

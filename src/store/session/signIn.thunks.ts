@@ -2,7 +2,7 @@ import {hasFailureReason} from '../../services/serviceError';
 import type {AppThunk} from '../appThunk';
 import {sendRequest} from './sendRequest';
 
-/** Resolves once a code is on its way to `email`, from this request or a recent one. */
+/** Resolves once a code has been sent to `email`, by this request or a recent one. */
 export const requestSignInCode =
   (email: string): AppThunk =>
   async dispatch => {

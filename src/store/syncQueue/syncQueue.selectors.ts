@@ -1,10 +1,7 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
-import unionBy from 'lodash/unionBy';
 import {shallowEqual} from 'react-redux';
 
-import type {WorkspaceRecord} from '../../domain/workspaceRecord';
 import type {RootState} from '../rootReducer';
 import {selectScoutTeamId} from '../session/session.selectors';
 import {
@@ -61,18 +58,3 @@ export const createQueuedRecordsSelector = <Kind extends EntryKind>(
         .map(entry => entry.record as QueuedRecords[Kind]),
     {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
   );
-
-/** A queued record replaces the cached record with its id, unless that one is newer. */
-export const overlayRecords = <SyncedRecord extends WorkspaceRecord>(
-  cachedRecords: SyncedRecord[],
-  queuedRecords: SyncedRecord[],
-) => {
-  if (queuedRecords.length === 0) {
-    return cachedRecords;
-  }
-  const cachedRecordsById = keyBy(cachedRecords, record => record.id);
-  const currentRecords = queuedRecords.filter(
-    ({id, updatedAt}) => updatedAt >= (cachedRecordsById[id]?.updatedAt ?? 0),
-  );
-  return unionBy(currentRecords, cachedRecords, record => record.id);
-};

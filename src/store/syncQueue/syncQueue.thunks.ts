@@ -29,9 +29,9 @@ export const enqueueRecord =
   (payload: QueuePayload): AppThunk =>
   async (dispatch, getState, {persistence}) => {
     const key = getEntryKey(payload);
-    const getStoredEntry = () =>
+    const getCurrentEntry = () =>
       selectQueueEntry(getState(), payload.kind, key);
-    const previousEntry = getStoredEntry();
+    const previousEntry = getCurrentEntry();
     const lastCreatedAt = selectQueueEntries(getState()).at(-1)?.createdAt ?? 0;
     const entry: QueueEntry = {
       ...payload,
@@ -47,7 +47,7 @@ export const enqueueRecord =
     try {
       await persistence.confirmWrites(syncQueue);
     } catch (error) {
-      if (getStoredEntry()?.record === entry.record) {
+      if (getCurrentEntry()?.record === entry.record) {
         dispatch(
           previousEntry
             ? syncQueue.putRecords([previousEntry])

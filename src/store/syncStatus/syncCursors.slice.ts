@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export interface ChangeCursor {
+interface ChangeCursor {
   scoutTeamId: string;
   /** The highest `serverUpdatedAt` whose record is stored in the cache. */
   serverUpdatedAt: number;

@@ -12,7 +12,7 @@ export type SyncPhase =
   | 'upToDate';
 
 export const selectIsReportedOnline = (state: RootState) =>
-  state.syncStatus.isOnline;
+  state.syncStatus.isReportedOnline;
 
 /** True when the server has answered since the device reported being offline. */
 export const selectIsOfflineReportStale = (state: RootState) =>

@@ -14,7 +14,7 @@ export interface UploadLoopStatus {
 interface SyncStatusState {
   isAuthRestored: boolean;
   /** What the device reports. The server may still be unreachable. */
-  isOnline: boolean;
+  isReportedOnline: boolean;
   /** True from a server snapshot until the next disconnection or device report. */
   isOnlineConfirmed: boolean;
   connections: Record<SubscriptionName, ServerConnection>;
@@ -33,7 +33,7 @@ export const IDLE_LOOP_STATUS: UploadLoopStatus = {
 
 const initialState: SyncStatusState = {
   isAuthRestored: false,
-  isOnline: true,
+  isReportedOnline: true,
   isOnlineConfirmed: false,
   connections: {user: 'connecting', cards: 'connecting'},
   hasStorageFailure: false,
@@ -50,8 +50,8 @@ export const syncStatusSlice = createSlice({
     markAuthRestored: state => {
       state.isAuthRestored = true;
     },
-    setOnline: (state, {payload}: PayloadAction<boolean>) => {
-      state.isOnline = payload;
+    setReportedOnline: (state, {payload}: PayloadAction<boolean>) => {
+      state.isReportedOnline = payload;
       state.isOnlineConfirmed = false;
     },
     setServerConnection: (
@@ -85,7 +85,7 @@ export const syncStatusSlice = createSlice({
 
 export const {
   markAuthRestored,
-  setOnline,
+  setReportedOnline,
   setServerConnection,
   setStorageFailure,
   setUploadLoopStatus,

@@ -5,7 +5,11 @@ import {
   TOMBSTONE_RETENTION_DAYS,
   type WorkspaceRecord,
 } from '../../domain/workspaceRecord';
-import type {ChangeSet, ChangeSubscription} from '../../services/subscription';
+import type {
+  ChangeSet,
+  ChangeSubscription,
+  Observer,
+} from '../../services/subscription';
 import type {
   CollectionState,
   RecordCollection,
@@ -13,7 +17,8 @@ import type {
 import type {RootState} from '../../store/rootReducer';
 import {setChangeCursor} from '../../store/syncStatus/syncCursors.slice';
 import type {ServerConnection} from '../../store/syncStatus/syncStatus.slice';
-import {reportSyncFailure, type WorkspaceSyncContext} from '../syncContext';
+import {reportSyncFailure} from '../reportSyncFailure';
+import type {WorkspaceSyncContext} from '../syncContext';
 import {subscribeWithRetry} from './subscribeWithRetry';
 
 // A server timestamp is the time of the request, not of the commit, so a record
@@ -55,6 +60,10 @@ export const subscribeToChanges = <SyncedRecord extends WorkspaceRecord>(
   let unconfirmedIds: string[] = [];
   let isFullDownload = false;
 
+  const getCachedIds = () =>
+    cache.listRecords(selectCacheState(getState())).map(record => record.id);
+
+  /** Returns null when the cursor is missing, expired or another workspace's. */
   const getCursorPosition = () => {
     const cursor = getState().syncCursors.changeCursors[cache.name];
     const isUsable =
@@ -92,26 +101,17 @@ export const subscribeToChanges = <SyncedRecord extends WorkspaceRecord>(
     );
   };
 
-  return subscribeWithRetry<ChangeSet<SyncedRecord>>(
-    observer => {
-      const position = getCursorPosition();
-      isFullDownload = position === null;
-      if (position === null) {
-        unconfirmedIds = cache
-          .listRecords(selectCacheState(getState()))
-          .map(record => record.id);
-        return subscribe({scoutTeamId, updatedAfter: 0}, observer);
-      }
-      unconfirmedIds = [];
-      return subscribe(
-        {scoutTeamId, updatedAfter: Math.max(0, position - CURSOR_OVERLAP_MS)},
-        observer,
-      );
-    },
-    {
-      onData: changes => void storeChanges(changes).catch(reportFailure),
-      onError: reportFailure,
-      onConnectionChange,
-    },
-  );
+  const subscribeFromCursor = (observer: Observer<ChangeSet<SyncedRecord>>) => {
+    const position = getCursorPosition();
+    isFullDownload = position === null;
+    unconfirmedIds = isFullDownload ? getCachedIds() : [];
+    const updatedAfter = Math.max(0, (position ?? 0) - CURSOR_OVERLAP_MS);
+    return subscribe({scoutTeamId, updatedAfter}, observer);
+  };
+
+  return subscribeWithRetry(subscribeFromCursor, {
+    onData: changes => void storeChanges(changes).catch(reportFailure),
+    onError: reportFailure,
+    onConnectionChange,
+  });
 };

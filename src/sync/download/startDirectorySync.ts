@@ -3,8 +3,9 @@ import {Mutex} from 'async-mutex';
 import {cacheDirectory} from '../../store/directory/directory.thunks';
 import {selectIsOnline} from '../../store/syncStatus/syncStatus.selectors';
 import {setDownloadingDirectory} from '../../store/syncStatus/syncStatus.slice';
+import {reportSyncFailure} from '../reportSyncFailure';
 import {getRetryDelay} from '../retrySchedule';
-import {reportSyncFailure, type SyncContext} from '../syncContext';
+import type {SyncContext} from '../syncContext';
 
 /** Downloads the season and the followed events' teams without being asked. */
 export const startDirectorySync = (context: SyncContext) => {

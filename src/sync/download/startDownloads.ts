@@ -1,6 +1,7 @@
 import type {Unsubscribe} from '../../services/subscription';
 import {setServerConnection} from '../../store/syncStatus/syncStatus.slice';
-import {reportSyncFailure, type SyncContext} from '../syncContext';
+import {reportSyncFailure} from '../reportSyncFailure';
+import type {SyncContext} from '../syncContext';
 import {subscribeToUser, subscribeToWorkspace} from './subscriptions';
 
 export const startDownloads = (

@@ -14,11 +14,8 @@ import {
   putScoutTeam,
   setMemberships,
 } from '../../store/workspace/workspace.slice';
-import {
-  reportSyncFailure,
-  type SyncContext,
-  type WorkspaceSyncContext,
-} from '../syncContext';
+import {reportSyncFailure} from '../reportSyncFailure';
+import type {SyncContext, WorkspaceSyncContext} from '../syncContext';
 import {subscribeToChanges} from './changeSubscription';
 import {subscribeWithRetry} from './subscribeWithRetry';
 
@@ -26,7 +23,7 @@ const NEW_USER_PROFILE = {displayName: '', scoutTeamId: null};
 
 /**
  * The user can read this document with or without a workspace, so it reveals a
- * removal, and it stands for the state of the shared connection.
+ * removal, and its subscription reports the shared connection's state.
  */
 export const subscribeToUser = (context: SyncContext) => {
   const {services, userId, dispatch, dispatchThunk} = context;

@@ -52,12 +52,22 @@ const rebaseEntry = (
   }
 };
 
+const updateProgress = (
+  {dispatch, getState}: SyncContext,
+  acknowledgedCount: number,
+) => {
+  const hasPendingEntries = selectPendingEntries(getState()).length > 0;
+  const uploadedCount = selectUploadedCount(getState()) + acknowledgedCount;
+  dispatch(setUploadedCount(hasPendingEntries ? uploadedCount : 0));
+  dispatch(setLastSyncedAt(Date.now()));
+};
+
 export const acknowledgeEntries = async (
   context: SyncContext,
   sentEntries: QueueEntry[],
   {cache, cacheUpdate, conflictNotice}: Acknowledgement,
 ) => {
-  const {dispatch, getState, persistence} = context;
+  const {dispatch, persistence} = context;
   // The cache is stored first, so that a record is always in one of the two.
   dispatch(cacheUpdate);
   await persistence.confirmWrites(
@@ -78,11 +88,7 @@ export const acknowledgeEntries = async (
     dispatch(addNotice(conflictNotice));
   }
 
-  const hasPendingEntries = selectPendingEntries(getState()).length > 0;
-  const uploadedCount =
-    selectUploadedCount(getState()) + unchangedEntries.length;
-  dispatch(setUploadedCount(hasPendingEntries ? uploadedCount : 0));
-  dispatch(setLastSyncedAt(Date.now()));
+  updateProgress(context, unchangedEntries.length);
 };
 
 export const failEntry = (

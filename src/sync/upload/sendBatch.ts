@@ -3,16 +3,13 @@ import {templateCache} from '../../store/fieldTemplates/fieldTemplates.slice';
 import {followCache} from '../../store/followedEvents/followedEvents.slice';
 import {photoCache} from '../../store/photos/photos.slice';
 import type {RecordCollection} from '../../store/recordCollection';
-import {
-  putScoutTeam,
-  workspaceSlice,
-} from '../../store/workspace/workspace.slice';
 import type {WorkspaceSyncContext} from '../syncContext';
 import type {Acknowledgement} from './acknowledgement';
 import {type Batch, isOwnCardEntry} from './batchSelection';
 import {sendCardAsAdmin, sendOwnCards} from './sendCards';
 import {sendPhoto} from './sendPhoto';
 import {sendRobotProfile} from './sendRobotProfile';
+import {sendTeamColors} from './sendTeamColors';
 
 const acceptServerRecord = <ServerRecord>(
   cache: RecordCollection<ServerRecord>,
@@ -24,7 +21,7 @@ export const sendBatch = async (
   context: WorkspaceSyncContext,
   batch: Batch,
 ): Promise<Acknowledgement> => {
-  const {fieldTemplates, followedEvents, scoutTeams} = context.services;
+  const {fieldTemplates, followedEvents} = context.services;
   const [entry] = batch;
   const {kind, record} = entry;
 
@@ -50,16 +47,7 @@ export const sendBatch = async (
       );
     case 'robotProfile':
       return sendRobotProfile(context, record);
-    case 'teamColors': {
-      const scoutTeam = await applyTimeout(scoutTeams.updateTeamColors(record));
-      return {
-        cache: workspaceSlice,
-        cacheUpdate: putScoutTeam(scoutTeam),
-        conflictNotice:
-          scoutTeam.updatedAt > record.updatedAt
-            ? 'A newer change replaced the team colours that you chose.'
-            : undefined,
-      };
-    }
+    case 'teamColors':
+      return sendTeamColors(context, record);
   }
 };

@@ -7,7 +7,8 @@ import {
   isPermanentError,
 } from '../../services/serviceError';
 import type {QueueEntry} from '../../store/syncQueue/queueEntry';
-import {reportSyncFailure, type WorkspaceSyncContext} from '../syncContext';
+import {reportSyncFailure} from '../reportSyncFailure';
+import type {WorkspaceSyncContext} from '../syncContext';
 import {acknowledgeEntries, failEntry} from './acknowledgement';
 import type {Batch} from './batchSelection';
 import {sendBatch} from './sendBatch';

@@ -1,6 +1,6 @@
 import {WriteBatch} from 'firebase-admin/firestore';
 
-import {createTbaEvent, createTbaTeam} from '../../unit/directory/tbaFixtures';
+import {createTbaEvent, createTbaTeam} from '../../support/tbaFixtures';
 import {
   readDocument,
   readDocumentIds,
@@ -10,11 +10,6 @@ import {
   setUpDirectorySuite,
 } from './support/directorySuite';
 import {API_KEY, createErrorHandler} from './support/tbaServer';
-
-jest.mock('firebase-functions/logger');
-jest.mock('../../../functions/src/firebaseAdmin', () =>
-  require('./support/isolatedFirestore'),
-);
 
 setUpDirectorySuite();
 

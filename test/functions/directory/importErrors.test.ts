@@ -1,7 +1,6 @@
-import * as logger from 'firebase-functions/logger';
-
-import {createTbaEvent, createTbaTeam} from '../../unit/directory/tbaFixtures';
+import {createTbaEvent, createTbaTeam} from '../../support/tbaFixtures';
 import {
+  logger,
   readDocument,
   readDocumentIds,
   readStatus,
@@ -10,11 +9,6 @@ import {
   setUpDirectorySuite,
 } from './support/directorySuite';
 import {createErrorHandler} from './support/tbaServer';
-
-jest.mock('firebase-functions/logger');
-jest.mock('../../../functions/src/firebaseAdmin', () =>
-  require('./support/isolatedFirestore'),
-);
 
 const ATTENDANCE_PATH = '/event/2026lake/teams/keys';
 const LIST_PATHS = [

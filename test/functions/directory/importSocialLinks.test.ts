@@ -1,4 +1,4 @@
-import {createTbaTeam} from '../../unit/directory/tbaFixtures';
+import {createTbaTeam} from '../../support/tbaFixtures';
 import {
   readDocument,
   readStatus,
@@ -7,11 +7,6 @@ import {
   setUpDirectorySuite,
 } from './support/directorySuite';
 import {createErrorHandler} from './support/tbaServer';
-
-jest.mock('firebase-functions/logger');
-jest.mock('../../../functions/src/firebaseAdmin', () =>
-  require('./support/isolatedFirestore'),
-);
 
 const GITHUB_PROFILE = {type: 'github-profile', foreign_key: 'foxes'};
 const GITHUB_LINK = {kind: 'github', url: 'https://github.com/foxes'};

@@ -1,14 +1,9 @@
-import {refreshDirectory} from '../../../functions/src/directory/refreshDirectory';
 import {
   readDocumentIds,
+  refreshDirectory,
   server,
   setUpDirectorySuite,
 } from './support/directorySuite';
-
-jest.mock('firebase-functions/logger');
-jest.mock('../../../functions/src/firebaseAdmin', () =>
-  require('./support/isolatedFirestore'),
-);
 
 setUpDirectorySuite();
 

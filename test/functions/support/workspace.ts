@@ -1,7 +1,7 @@
 import {getChunkId, type PhotoReference} from '../../../src/domain/photoChunk';
+import {buildChunk, buildTeamInput} from '../../support/emulatorRecords';
 import {createCaller} from './client';
 import {readDocument, readWorkspaceRecords, writeDocument} from './database';
-import {buildChunk, buildTeamInput} from './records';
 
 const WORKSPACE_COLLECTIONS = [
   'memberships',

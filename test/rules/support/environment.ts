@@ -11,7 +11,7 @@ import {getFirestore as getAdminFirestore} from 'firebase-admin/firestore';
 
 import {PROJECT_ID} from '../../../dev/ports';
 import {getMembershipId, type MemberRole} from '../../../src/domain/scoutTeam';
-import {buildMembership} from '../../functions/support/records';
+import {buildMembership} from '../../support/emulatorRecords';
 
 // Jest evaluates this module once per test file, so each file has its own ids.
 export const SCOUT_TEAM_ID = randomUUID();

@@ -21,7 +21,7 @@ import {selectPendingEntries} from '../../../src/store/syncQueue/syncQueue.selec
 import {startSync} from '../../../src/sync/startSync';
 import {createFakeConnectivity} from '../../fakes/fakeConnectivity';
 import {SEASON, TEAM_NUMBER} from '../../fakes/records';
-import {createStoreDriver} from '../../unit/support/storeDriver';
+import {createStoreDriver} from '../../support/storeDriver';
 import {type FaultProxy, startFaultProxy} from './faultProxy';
 import {createHeadlessDevice} from './headlessDevice';
 import {waitUntil} from './waitUntil';

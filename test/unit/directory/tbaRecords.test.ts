@@ -7,7 +7,7 @@ import {
   parseTeam,
   parseTeamKey,
 } from '../../../functions/src/directory/tbaRecords';
-import {createTbaEvent, createTbaTeam} from './tbaFixtures';
+import {createTbaEvent, createTbaTeam} from '../../support/tbaFixtures';
 
 describe('parseStatus', () => {
   it('returns the season and the last team page', () => {

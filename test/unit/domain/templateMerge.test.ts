@@ -2,28 +2,32 @@ import {
   hasChangedFieldType,
   mergeTemplateFields,
 } from '../../../src/domain/templateMerge';
-import {buildField} from '../../functions/support/records';
+import {createField} from '../../fakes/records';
 
-const buildFields = (labels: string[]) =>
-  labels.map((label, order) => buildField(label, {order}));
+const createFields = (labels: string[]) =>
+  labels.map((label, order) => createField({label, order}));
 
 const mergeLabels = (previousLabels: string[], submittedLabels: string[]) =>
   mergeTemplateFields(
-    buildFields(previousLabels),
-    buildFields(submittedLabels),
+    createFields(previousLabels),
+    createFields(submittedLabels),
   ).map(({label}) => label);
 
 describe('mergeTemplateFields', () => {
   it('prefers the submitted version of a published field', () => {
-    const field = buildField('Auto points');
+    const field = createField({label: 'Auto points'});
     const editedField = {...field, label: 'Autonomous', required: true};
 
     expect(mergeTemplateFields([field], [editedField])).toEqual([editedField]);
   });
 
   it('appends the published fields that the submission lacks', () => {
-    const copiedField = buildField('Climb', {type: 'boolean', required: true});
-    const submittedField = buildField('Cycles');
+    const copiedField = createField({
+      label: 'Climb',
+      type: 'boolean',
+      required: true,
+    });
+    const submittedField = createField({label: 'Cycles'});
 
     expect(mergeTemplateFields([copiedField], [submittedField])).toEqual([
       submittedField,
@@ -33,8 +37,14 @@ describe('mergeTemplateFields', () => {
 
   it('sorts by order and renumbers from 0', () => {
     const fields = mergeTemplateFields(
-      [buildField('D', {order: 1}), buildField('C', {order: 0})],
-      [buildField('B', {order: 9}), buildField('A', {order: 4})],
+      [
+        createField({label: 'D', order: 1}),
+        createField({label: 'C', order: 0}),
+      ],
+      [
+        createField({label: 'B', order: 9}),
+        createField({label: 'A', order: 4}),
+      ],
     );
 
     expect(fields.map(({label, order}) => `${order}:${label}`)).toEqual([
@@ -90,8 +100,8 @@ describe('mergeTemplateFields', () => {
     'keeps equal labels when the %s field is archived',
     (_, isCopyArchived) => {
       const fields = mergeTemplateFields(
-        [buildField('Climb', {archived: isCopyArchived})],
-        [buildField('Climb', {archived: !isCopyArchived})],
+        [createField({label: 'Climb', archived: isCopyArchived})],
+        [createField({label: 'Climb', archived: !isCopyArchived})],
       );
 
       expect(fields).toMatchObject([{label: 'Climb'}, {label: 'Climb'}]);
@@ -100,7 +110,7 @@ describe('mergeTemplateFields', () => {
 });
 
 describe('hasChangedFieldType', () => {
-  const field = buildField('Climb');
+  const field = createField({label: 'Climb'});
 
   it('is true when a published id has another type', () => {
     expect(hasChangedFieldType([field], [{...field, type: 'rating'}])).toBe(
@@ -111,7 +121,7 @@ describe('hasChangedFieldType', () => {
   it('is false when a new id reuses a label with another type', () => {
     const fields = [
       {...field, archived: true},
-      buildField('Climb', {type: 'rating'}),
+      createField({label: 'Climb', type: 'rating'}),
     ];
 
     expect(hasChangedFieldType([field], fields)).toBe(false);

@@ -5,7 +5,7 @@ import {
 import {selectDrafts} from '../../../src/store/scoutCards/scoutCards.selectors';
 import {saveCard} from '../../../src/store/scoutCards/scoutCards.thunks';
 import {ADMIN} from '../../fakes/records';
-import {advanceTime, installFakeClock, skipDays} from '../support/clock';
+import {advanceTime, installFakeClock, skipDays} from '../../support/clock';
 import {
   addSyncedCard,
   startClient,

@@ -23,7 +23,7 @@ import {
   SECOND_SCOUT,
   TEAM_NUMBER,
 } from '../../fakes/records';
-import {advanceTime, installFakeClock, skipDays} from '../support/clock';
+import {advanceTime, installFakeClock, skipDays} from '../../support/clock';
 import {getRequestIntervals, startClient} from '../support/fakeClient';
 
 installFakeClock();

@@ -3,19 +3,19 @@ import {randomUUID} from 'node:crypto';
 import times from 'lodash/times';
 
 import {openStore} from '../../../src/store/openStore';
-import {BACKUP_KEY_PREFIX} from '../../../src/store/persistence/readStoredRows';
+import {BACKUP_KEY_PREFIX} from '../../../src/store/persistence/storedRows';
 import {selectSessionStage} from '../../../src/store/session/session.selectors';
 import {selectNotices} from '../../../src/store/syncStatus/syncStatus.selectors';
 import {createFakeStorage} from '../../fakes/fakeStorage';
 import {createCard} from '../../fakes/records';
-import {advanceTime, installFakeClock, skipDays} from '../support/clock';
+import {advanceTime, installFakeClock, skipDays} from '../../support/clock';
+import {createStoreDriver} from '../../support/storeDriver';
 import {
   addSyncedCard,
   createServerWithTemplate,
   startClient,
   startOfflineClient,
 } from '../support/fakeClient';
-import {createStoreDriver} from '../support/storeDriver';
 
 installFakeClock();
 
@@ -96,8 +96,8 @@ describe('a corrupt row', () => {
     expect(storage.rows.get('cardDrafts/0')).toBe('{');
   });
 
-  it('is reported to the user, and leaves the other rows readable', async () => {
-    const {services, storage, cardId} = await createDeviceWithPendingCard();
+  it('is reported to the user', async () => {
+    const {services, storage} = await createDeviceWithPendingCard();
     storage.rows.set('cardDrafts/0', '{');
 
     const driver = createStoreDriver(await openStore(services));
@@ -105,6 +105,14 @@ describe('a corrupt row', () => {
     expect(driver.select(selectNotices)).toEqual([
       expect.stringContaining('damaged'),
     ]);
+  });
+
+  it('leaves the other rows readable', async () => {
+    const {services, storage, cardId} = await createDeviceWithPendingCard();
+    storage.rows.set('cardDrafts/0', '{');
+
+    const driver = createStoreDriver(await openStore(services));
+
     expect(driver.getCards()).toMatchObject([{id: cardId}]);
   });
 

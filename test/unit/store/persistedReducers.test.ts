@@ -1,4 +1,4 @@
-import {installFakeClock} from '../support/clock';
+import {installFakeClock} from '../../support/clock';
 import {startOfflineClient} from '../support/fakeClient';
 
 installFakeClock();

@@ -1,7 +1,7 @@
 import {saveDraft} from '../../../src/store/scoutCards/cardDrafts.thunks';
 import {selectDrafts} from '../../../src/store/scoutCards/scoutCards.selectors';
 import {saveCard} from '../../../src/store/scoutCards/scoutCards.thunks';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
 import {addCards, startClient, startOfflineClient} from '../support/fakeClient';
 
 installFakeClock();

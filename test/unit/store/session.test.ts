@@ -9,7 +9,7 @@ import {selectUnsyncedCounts} from '../../../src/store/session/unsyncedRecords.s
 import {resumeSync} from '../../../src/store/syncQueue/syncQueue.slice';
 import {delayRequest, delayResponse} from '../../fakes/fakeNetwork';
 import {createCard, NEW_USER, SCOUT, SECOND_SCOUT} from '../../fakes/records';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
 import {
   addSyncedCard,
   rejectWithCode,

@@ -3,7 +3,7 @@ import {
   ROW_MAX_BYTES,
 } from '../../../src/store/persistence/storageAdapter';
 import {createFakeStorage} from '../../fakes/fakeStorage';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
 
 installFakeClock();
 

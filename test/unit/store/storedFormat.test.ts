@@ -16,9 +16,9 @@ import {
 import {selectUnsyncedCounts} from '../../../src/store/session/unsyncedRecords.selectors';
 import {syncQueue} from '../../../src/store/syncQueue/syncQueue.slice';
 import {ADMIN} from '../../fakes/records';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
+import {IMAGE_BASE64} from '../../support/storeDriver';
 import {startClient} from '../support/fakeClient';
-import {IMAGE_BASE64} from '../support/storeDriver';
 // Installed apps hold rows like these. When a test here fails, write a
 // migration (docs/sync.md) instead of changing an existing row.
 import version1Rows from './fixtures/version1Rows.json';

@@ -9,8 +9,8 @@ import {createFakeServer, type FakeServer} from '../../fakes/fakeServer';
 import {createFakeServices, type FakeServices} from '../../fakes/fakeServices';
 import {createFakeStorage} from '../../fakes/fakeStorage';
 import {createField, type FakeAccount, SCOUT} from '../../fakes/records';
-import {advanceTime} from './clock';
-import {createStoreDriver} from './storeDriver';
+import {advanceTime} from '../../support/clock';
+import {createStoreDriver} from '../../support/storeDriver';
 
 interface ClientOptions {
   server?: FakeServer;

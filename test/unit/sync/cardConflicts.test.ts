@@ -5,7 +5,7 @@ import {
   DAY_MS,
   installFakeClock,
   runWithClockSkew,
-} from '../support/clock';
+} from '../../support/clock';
 import {
   addSyncedCard,
   createServerWithTemplate,
@@ -49,22 +49,22 @@ const expectCardsOnEveryClient = cards => {
 describe.each([
   ['author', 'admin'],
   ['admin', 'author'],
-])('the %s edits offline before the %s', (earlier, later) => {
+])('the %s edits offline before the %s', (earlierName, laterName) => {
   let cardId;
 
   beforeEach(async () => {
     cardId = await prepareConflict();
-    await clients[earlier].editCard(cardId, {points: 2});
+    await clients[earlierName].editCard(cardId, {points: 2});
     await advanceTime(1_000);
   });
 
   it.each([
-    ['first', [later, earlier]],
-    ['last', [earlier, later]],
+    ['first', [laterName, earlierName]],
+    ['last', [earlierName, laterName]],
   ])(
     'keeps the later edit on every client when it uploads %s',
     async (_title, order) => {
-      await clients[later].editCard(cardId, {points: 3});
+      await clients[laterName].editCard(cardId, {points: 3});
 
       await reconnectInOrder(order);
 
@@ -73,20 +73,20 @@ describe.each([
   );
 
   it('tells the user whose edit the server refused', async () => {
-    await clients[later].editCard(cardId, {points: 3});
+    await clients[laterName].editCard(cardId, {points: 3});
 
-    await reconnectInOrder([later, earlier]);
+    await reconnectInOrder([laterName, earlierName]);
 
-    expect(clients[earlier].select(selectNotices)).toEqual([
+    expect(clients[earlierName].select(selectNotices)).toEqual([
       'A newer edit replaced your change to a card for team 254.',
     ]);
-    expect(clients[later].select(selectNotices)).toEqual([]);
+    expect(clients[laterName].select(selectNotices)).toEqual([]);
   });
 
   it('does not restore a card that was deleted after the edit', async () => {
-    await clients[later].deleteCard(cardId);
+    await clients[laterName].deleteCard(cardId);
 
-    await reconnectInOrder([later, earlier]);
+    await reconnectInOrder([laterName, earlierName]);
 
     expectCardsOnEveryClient([]);
   });

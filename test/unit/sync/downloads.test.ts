@@ -16,7 +16,7 @@ import {
   DAY_MS,
   installFakeClock,
   skipDays,
-} from '../support/clock';
+} from '../../support/clock';
 import {
   addSyncedCard,
   createServerWithTemplate,

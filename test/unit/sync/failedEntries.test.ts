@@ -1,6 +1,6 @@
 import {selectSavedCard} from '../../../src/store/scoutCards/scoutCards.selectors';
 import {ADMIN} from '../../fakes/records';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
 import {
   addSyncedCard,
   startClient,

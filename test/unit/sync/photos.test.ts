@@ -8,14 +8,14 @@ import {resumeSync} from '../../../src/store/syncQueue/syncQueue.slice';
 import {discardEntries} from '../../../src/store/syncQueue/syncQueue.thunks';
 import {dropResponse, resetRequest} from '../../fakes/fakeNetwork';
 import {ADMIN, createPhoto} from '../../fakes/records';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
+import {IMAGE_BASE64} from '../../support/storeDriver';
 import {
   getRequestIntervals,
   rejectWithCode,
   startClient,
   startOfflineClient,
 } from '../support/fakeClient';
-import {IMAGE_BASE64} from '../support/storeDriver';
 
 installFakeClock();
 

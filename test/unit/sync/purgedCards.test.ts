@@ -2,7 +2,7 @@ import {resumeSync} from '../../../src/store/syncQueue/syncQueue.slice';
 import {selectNotices} from '../../../src/store/syncStatus/syncStatus.selectors';
 import {dropResponse} from '../../fakes/fakeNetwork';
 import {ADMIN, createCard, SCOUT} from '../../fakes/records';
-import {advanceTime, installFakeClock, skipDays} from '../support/clock';
+import {advanceTime, installFakeClock, skipDays} from '../../support/clock';
 import {
   addSyncedCard,
   createServerWithTemplate,

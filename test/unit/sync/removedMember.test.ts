@@ -23,7 +23,7 @@ import {
   SCOUT_TEAM_ID,
   SECOND_SCOUT,
 } from '../../fakes/records';
-import {advanceTime, installFakeClock, skipDays} from '../support/clock';
+import {advanceTime, installFakeClock, skipDays} from '../../support/clock';
 import {addSyncedCard, startClient} from '../support/fakeClient';
 
 installFakeClock();

@@ -6,7 +6,7 @@ import {
   dropResponse,
 } from '../../fakes/fakeNetwork';
 import {SEASON, SECOND_SCOUT, TEAM_NUMBER} from '../../fakes/records';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
 import {startClient, startOfflineClient} from '../support/fakeClient';
 
 installFakeClock();
@@ -19,23 +19,23 @@ const expectSyncedProfile = (clients, notes, conflictingNotes) => {
 };
 
 describe('two members edit one profile offline', () => {
-  let earlier;
-  let later;
+  let earlierClient;
+  let laterClient;
 
   beforeEach(async () => {
-    earlier = await startOfflineClient();
-    later = await startOfflineClient({
-      server: earlier.server,
+    earlierClient = await startOfflineClient();
+    laterClient = await startOfflineClient({
+      server: earlierClient.server,
       account: SECOND_SCOUT,
     });
-    await earlier.saveRobotNotes('Slow intake');
+    await earlierClient.saveRobotNotes('Slow intake');
     await advanceTime(1_000);
-    await later.saveRobotNotes('Fast climb');
+    await laterClient.saveRobotNotes('Fast climb');
   });
 
   it.each([
-    ['first', () => [later, earlier]],
-    ['last', () => [earlier, later]],
+    ['first', () => [laterClient, earlierClient]],
+    ['last', () => [earlierClient, laterClient]],
   ])(
     'keeps the later edit, and the other notes, when it uploads %s',
     async (_title, getOrder) => {
@@ -43,47 +43,55 @@ describe('two members edit one profile offline', () => {
         await client.setOnline(true);
       }
 
-      expectSyncedProfile([earlier, later], 'Fast climb', ['Slow intake']);
+      expectSyncedProfile([earlierClient, laterClient], 'Fast climb', [
+        'Slow intake',
+      ]);
     },
   );
 
   it("keeps the other notes when they arrive before the later edit's response", async () => {
-    later.network.intercept('saveRobotProfile', delayResponse(1_000));
-    await later.setOnline(true);
-    await earlier.setOnline(true);
+    laterClient.network.intercept('saveRobotProfile', delayResponse(1_000));
+    await laterClient.setOnline(true);
+    await earlierClient.setOnline(true);
 
     await advanceTime(1_000);
 
-    expectSyncedProfile([earlier, later], 'Fast climb', ['Slow intake']);
+    expectSyncedProfile([earlierClient, laterClient], 'Fast climb', [
+      'Slow intake',
+    ]);
   });
 
   it('tells the member whose edit lost on upload', async () => {
-    await later.setOnline(true);
-    await earlier.setOnline(true);
+    await laterClient.setOnline(true);
+    await earlierClient.setOnline(true);
 
-    expect(earlier.select(selectNotices)).toEqual([
+    expect(earlierClient.select(selectNotices)).toEqual([
       expect.stringContaining('Your notes are kept'),
     ]);
   });
 
   it('removes the other notes with the next edit that displayed them', async () => {
-    await earlier.setOnline(true);
-    await later.setOnline(true);
+    await earlierClient.setOnline(true);
+    await laterClient.setOnline(true);
 
-    await earlier.saveRobotNotes('Fast climb, slow intake');
+    await earlierClient.saveRobotNotes('Fast climb, slow intake');
     await advanceTime();
 
-    expectSyncedProfile([earlier, later], 'Fast climb, slow intake', []);
+    expectSyncedProfile(
+      [earlierClient, laterClient],
+      'Fast climb, slow intake',
+      [],
+    );
   });
 });
 
 it('merges a losing edit of only the drivetrain, without a notice', async () => {
-  const earlier = await startOfflineClient();
-  const later = await startClient({
-    server: earlier.server,
+  const earlierClient = await startOfflineClient();
+  const laterClient = await startClient({
+    server: earlierClient.server,
     account: SECOND_SCOUT,
   });
-  await earlier.dispatch(
+  await earlierClient.dispatch(
     saveRobotProfile(
       {
         season: SEASON,
@@ -95,16 +103,16 @@ it('merges a losing edit of only the drivetrain, without a notice', async () => 
     ),
   );
   await advanceTime(1_000);
-  await later.saveRobotNotes('Fast climb');
+  await laterClient.saveRobotNotes('Fast climb');
   await advanceTime();
 
-  await earlier.setOnline(true);
+  await earlierClient.setOnline(true);
 
-  expect(later.getRobotProfile()).toMatchObject({
+  expect(laterClient.getRobotProfile()).toMatchObject({
     drivetrain: 'Swerve',
     notes: 'Fast climb',
   });
-  expect(earlier.select(selectNotices)).toEqual([]);
+  expect(earlierClient.select(selectNotices)).toEqual([]);
 });
 
 describe("one member's edits do not conflict", () => {

@@ -2,7 +2,7 @@ import {resumeSync} from '../../../src/store/syncQueue/syncQueue.slice';
 import {selectSyncPhase} from '../../../src/store/syncStatus/syncStatus.selectors';
 import {createFakeConnectivity} from '../../fakes/fakeConnectivity';
 import {createCard} from '../../fakes/records';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
 import {startClient} from '../support/fakeClient';
 
 installFakeClock();

@@ -1,7 +1,7 @@
 import {cardCache} from '../../../src/store/scoutCards/scoutCards.slice';
 import {saveCard} from '../../../src/store/scoutCards/scoutCards.thunks';
 import {selectSyncPhase} from '../../../src/store/syncStatus/syncStatus.selectors';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
 import {startOfflineClient} from '../support/fakeClient';
 
 installFakeClock();

@@ -1,11 +1,12 @@
-import {randomUUID} from 'node:crypto';
-
 import {selectLatestTemplate} from '../../../src/store/fieldTemplates/fieldTemplates.selectors';
+import {
+  editTemplateDraft,
+  publishTemplateDraft,
+} from '../../../src/store/fieldTemplates/templateDraft.thunks';
 import {saveDraft} from '../../../src/store/scoutCards/cardDrafts.thunks';
-import {enqueueRecord} from '../../../src/store/syncQueue/syncQueue.thunks';
 import {delayResponse, dropResponse} from '../../fakes/fakeNetwork';
-import {ADMIN, createField, SCOUT_TEAM_ID} from '../../fakes/records';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {ADMIN, createField} from '../../fakes/records';
+import {advanceTime, installFakeClock} from '../../support/clock';
 import {startClient} from '../support/fakeClient';
 
 installFakeClock();
@@ -21,14 +22,11 @@ beforeEach(async () => {
 });
 
 const publishLabel = async label => {
-  const record = {
-    id: randomUUID(),
-    scoutTeamId: SCOUT_TEAM_ID,
-    fields: [createField({id: 'points', label})],
-    updatedAt: Date.now(),
-  };
-  await admin.dispatch(enqueueRecord({kind: 'template', record}));
-  await advanceTime(1);
+  await admin.dispatch(
+    editTemplateDraft(() => [createField({id: 'points', label})]),
+  );
+  await admin.dispatch(publishTemplateDraft());
+  await advanceTime();
 };
 
 const expectLatestTemplate = (version, label) => {

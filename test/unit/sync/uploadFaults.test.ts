@@ -7,7 +7,7 @@ import {
   resetRequest,
   stallRequest,
 } from '../../fakes/fakeNetwork';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
 import {
   addCards,
   getRequestIntervals,

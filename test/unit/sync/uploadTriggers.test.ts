@@ -16,7 +16,7 @@ import {
   stallRequest,
 } from '../../fakes/fakeNetwork';
 import {EVENT_KEY} from '../../fakes/records';
-import {advanceTime, installFakeClock, skipDays} from '../support/clock';
+import {advanceTime, installFakeClock, skipDays} from '../../support/clock';
 import {
   addCards,
   rejectWithCode,

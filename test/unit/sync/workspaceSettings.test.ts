@@ -6,7 +6,7 @@ import {selectTeamColors} from '../../../src/store/workspace/workspace.selectors
 import {saveTeamColors} from '../../../src/store/workspace/workspace.thunks';
 import {delayResponse} from '../../fakes/fakeNetwork';
 import {ADMIN, EVENT_KEY, SCOUT} from '../../fakes/records';
-import {advanceTime, installFakeClock} from '../support/clock';
+import {advanceTime, installFakeClock} from '../../support/clock';
 import {startClient, startOfflineClient} from '../support/fakeClient';
 
 installFakeClock();

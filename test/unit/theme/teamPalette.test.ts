@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {colors} from '../../../src/theme/colors';
 import {createTeamPalette, getContrast} from '../../../src/theme/teamPalette';
 
-const hexColor = fc.stringMatching(/^#[0-9A-F]{6}$/);
+const hexColorArbitrary = fc.stringMatching(/^#[0-9A-F]{6}$/);
 
 describe('createTeamPalette', () => {
   it.each([
@@ -15,16 +15,20 @@ describe('createTeamPalette', () => {
     ['primaryText', 'white'],
   ])('keeps 4.5:1 for %s on %s with any pair', (textName, fillName) => {
     fc.assert(
-      fc.property(hexColor, hexColor, (primaryColor, accentColor) => {
-        const palette = {
-          ...colors,
-          ...createTeamPalette({primaryColor, accentColor}),
-        };
+      fc.property(
+        hexColorArbitrary,
+        hexColorArbitrary,
+        (primaryColor, accentColor) => {
+          const palette = {
+            ...colors,
+            ...createTeamPalette({primaryColor, accentColor}),
+          };
 
-        expect(
-          getContrast(palette[textName], palette[fillName]),
-        ).toBeGreaterThanOrEqual(4.5);
-      }),
+          expect(
+            getContrast(palette[textName], palette[fillName]),
+          ).toBeGreaterThanOrEqual(4.5);
+        },
+      ),
       {
         seed: 1,
         numRuns: 500,

@@ -1,10 +1,18 @@
+import * as logger from 'firebase-functions/logger';
+
 import {importDirectory} from '../../../../functions/src/directory/importDirectory';
-import {
-  createTbaEvent,
-  createTbaTeam,
-} from '../../../unit/directory/tbaFixtures';
+import {refreshDirectory} from '../../../../functions/src/directory/refreshDirectory';
+import {createTbaEvent, createTbaTeam} from '../../../support/tbaFixtures';
 import {firestore} from './isolatedFirestore';
 import {API_KEY, createTbaServer} from './tbaServer';
+
+jest.mock('firebase-functions/logger');
+jest.mock('../../../../functions/src/firebaseAdmin', () =>
+  require('./isolatedFirestore'),
+);
+
+// A test that imported these directly would load them before the mocks above.
+export {logger, refreshDirectory};
 
 export const server = createTbaServer();
 

@@ -7,8 +7,8 @@ if (!process.env.FIRESTORE_EMULATOR_HOST) {
   throw new Error('FIRESTORE_EMULATOR_HOST is not set');
 }
 
-// A project has one directory, which other suites read, so each test file
-// replaces `firebaseAdmin` with this module to get a project of its own.
+// A project has one directory, which other suites read. This module replaces
+// `firebaseAdmin`, so that each test file gets a project of its own.
 export const firestore = getFirestore(
   initializeApp({projectId: `demo-directory-${randomUUID().slice(0, 8)}`}),
 );

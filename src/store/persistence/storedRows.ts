@@ -5,7 +5,7 @@ import type {KeyValueStorage} from '../../services/deviceServices';
 
 export const BACKUP_KEY_PREFIX = 'backup/';
 
-export interface StoredRows {
+interface StoredRows {
   rows: Map<string, object>;
   /** The text of each row that is not a JSON object, by key. */
   corruptRows: Map<string, string>;

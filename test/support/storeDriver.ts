@@ -2,28 +2,28 @@ import {randomUUID} from 'node:crypto';
 
 import sortBy from 'lodash/sortBy';
 
-import type {CardDraft, CardValues} from '../../../src/domain/scoutCard';
-import type {AppRuntime} from '../../../src/store/openStore';
-import {selectTeamPhotos} from '../../../src/store/photos/photos.selectors';
-import {savePhoto} from '../../../src/store/photos/photos.thunks';
+import type {CardDraft, CardValues} from '../../src/domain/scoutCard';
+import type {AppRuntime} from '../../src/store/openStore';
+import {selectTeamPhotos} from '../../src/store/photos/photos.selectors';
+import {savePhoto} from '../../src/store/photos/photos.thunks';
 import {
   selectRobotProfile,
   selectRobotProfileId,
-} from '../../../src/store/robotProfiles/robotProfiles.selectors';
-import {saveRobotProfile} from '../../../src/store/robotProfiles/robotProfiles.thunks';
-import type {RootState} from '../../../src/store/rootReducer';
-import {prepareDraft} from '../../../src/store/scoutCards/cardDrafts.thunks';
+} from '../../src/store/robotProfiles/robotProfiles.selectors';
+import {saveRobotProfile} from '../../src/store/robotProfiles/robotProfiles.thunks';
+import type {RootState} from '../../src/store/rootReducer';
+import {prepareDraft} from '../../src/store/scoutCards/cardDrafts.thunks';
 import {
   selectEventCardsByTeam,
   selectSavedCard,
-} from '../../../src/store/scoutCards/scoutCards.selectors';
+} from '../../src/store/scoutCards/scoutCards.selectors';
 import {
   deleteCard,
   saveCard,
-} from '../../../src/store/scoutCards/scoutCards.thunks';
-import {selectQueueEntries} from '../../../src/store/syncQueue/syncQueue.selectors';
-import {retryAllEntries} from '../../../src/store/syncQueue/syncQueue.thunks';
-import {EVENT_KEY, SEASON, TEAM_NUMBER} from '../../fakes/records';
+} from '../../src/store/scoutCards/scoutCards.thunks';
+import {selectQueueEntries} from '../../src/store/syncQueue/syncQueue.selectors';
+import {retryAllEntries} from '../../src/store/syncQueue/syncQueue.thunks';
+import {EVENT_KEY, SEASON, TEAM_NUMBER} from '../fakes/records';
 
 export const IMAGE_BASE64 = 'cm9ib3Q=';
 

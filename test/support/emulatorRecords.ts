@@ -1,15 +1,24 @@
 import {randomUUID} from 'node:crypto';
 
-import type {FieldDef} from '../../../src/domain/fieldTemplate';
-import {getFollowedEventId} from '../../../src/domain/followedEvent';
-import type {Photo} from '../../../src/domain/photo';
-import {getPhotoKey, type PhotoReference} from '../../../src/domain/photoChunk';
-import {getRobotProfileId} from '../../../src/domain/robotProfile';
+import {getFollowedEventId} from '../../src/domain/followedEvent';
+import type {Photo} from '../../src/domain/photo';
+import {getPhotoKey, type PhotoReference} from '../../src/domain/photoChunk';
+import {getRobotProfileId} from '../../src/domain/robotProfile';
 import {
   DEFAULT_TEAM_COLORS,
   getMembershipId,
   type MemberRole,
-} from '../../../src/domain/scoutTeam';
+} from '../../src/domain/scoutTeam';
+import {
+  createCard,
+  createField,
+  createPhoto,
+  EVENT_KEY,
+  SEASON,
+  TEAM_NUMBER,
+} from '../fakes/records';
+
+// Suites share the emulators, so these builders take a workspace id and generate UUIDs.
 
 /** The default `updatedAt` of every record. */
 export const UPDATED_AT = Date.UTC(2026, 3, 8);
@@ -45,32 +54,17 @@ export const buildColorsChange = (scoutTeamId: string, overrides = {}) => ({
   ...overrides,
 });
 
-export const buildFollowedEvent = (scoutTeamId: string, overrides = {}) => ({
-  id: getFollowedEventId(scoutTeamId, '2026casj'),
+export const buildFollowedEvent = (scoutTeamId: string) => ({
+  id: getFollowedEventId(scoutTeamId, EVENT_KEY),
   scoutTeamId,
-  eventKey: '2026casj',
+  eventKey: EVENT_KEY,
   followed: true,
   updatedAt: UPDATED_AT,
-  ...overrides,
-});
-
-export const buildField = (label: string, overrides = {}): FieldDef => ({
-  id: randomUUID(),
-  label,
-  type: 'counter',
-  options: [],
-  optionIds: [],
-  required: false,
-  min: null,
-  max: null,
-  order: 0,
-  archived: false,
-  ...overrides,
 });
 
 export const buildSubmission = (
   scoutTeamId: string,
-  fields = [buildField('Auto points')],
+  fields = [createField({label: 'Auto points'})],
 ) => ({
   id: randomUUID(),
   scoutTeamId,
@@ -82,26 +76,22 @@ export const buildCard = (
   scoutTeamId: string,
   authorId: string,
   overrides = {},
-) => ({
-  id: randomUUID(),
-  scoutTeamId,
-  eventKey: '2026casj',
-  teamNumber: 254,
-  templateId: randomUUID(),
-  templateVersion: 1,
-  values: {autoPoints: 10},
-  authorId,
-  createdAt: UPDATED_AT,
-  updatedAt: UPDATED_AT,
-  deleted: false,
-  ...overrides,
-});
+) =>
+  createCard({
+    id: randomUUID(),
+    scoutTeamId,
+    authorId,
+    values: {autoPoints: 10},
+    createdAt: UPDATED_AT,
+    updatedAt: UPDATED_AT,
+    ...overrides,
+  });
 
 export const buildRobotEdit = (scoutTeamId: string, overrides = {}) => ({
-  id: getRobotProfileId(scoutTeamId, 2026, 254),
+  id: getRobotProfileId(scoutTeamId, SEASON, TEAM_NUMBER),
   scoutTeamId,
-  season: 2026,
-  teamNumber: 254,
+  season: SEASON,
+  teamNumber: TEAM_NUMBER,
   drivetrain: 'Swerve',
   notes: 'Fast intake',
   baseUpdatedAt: null,
@@ -114,23 +104,17 @@ export const buildPhoto = (
   scoutTeamId: string,
   authorId: string,
   {id = randomUUID(), ...overrides}: Partial<Photo> = {},
-): Photo => ({
-  id,
-  scoutTeamId,
-  authorId,
-  remoteKey: getPhotoKey({id, scoutTeamId, authorId}),
-  season: 2026,
-  teamNumber: 254,
-  eventKey: '2026casj',
-  tag: 'robot',
-  caption: 'swerve',
-  width: 1600,
-  height: 1200,
-  takenAt: UPDATED_AT,
-  updatedAt: UPDATED_AT,
-  deleted: false,
-  ...overrides,
-});
+) =>
+  createPhoto({
+    id,
+    scoutTeamId,
+    authorId,
+    remoteKey: getPhotoKey({id, scoutTeamId, authorId}),
+    caption: 'swerve',
+    takenAt: UPDATED_AT,
+    updatedAt: UPDATED_AT,
+    ...overrides,
+  });
 
 export const buildChunk = (photo: PhotoReference, overrides = {}) => ({
   scoutTeamId: photo.scoutTeamId,
