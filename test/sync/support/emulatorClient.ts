@@ -8,10 +8,11 @@ import {
 } from 'firebase/firestore';
 import pRetry from 'p-retry';
 
+import {signInAs} from '../../../dev/backend/accounts';
 import {createEmulatorClients} from '../../../dev/emulatorClients';
 import {LOOPBACK_HOST, PORTS} from '../../../dev/ports';
 import {CURRENT_EVENT} from '../../../dev/season/events';
-import {type Account, createSocialCredential} from '../../../dev/testAccounts';
+import type {Account} from '../../../dev/testAccounts';
 import {createFirebaseServices} from '../../../src/services/firebase/createFirebaseServices';
 import {selectLatestTemplate} from '../../../src/store/fieldTemplates/fieldTemplates.selectors';
 import {openStore} from '../../../src/store/openStore';
@@ -78,8 +79,7 @@ export const startEmulatorClient = async (account: Account) => {
     ...runtime,
     ...driver,
     proxy,
-    signIn: () =>
-      services.auth.signInWithSocialCredential(createSocialCredential(account)),
+    signIn: () => signInAs(services.auth, account),
     disconnect: async () => {
       setOnline(false);
       await disableNetwork(firebaseClients.realtimeFirestore);
