@@ -3,7 +3,11 @@ import uniq from 'lodash/uniq';
 import {array, object, type ObjectSchema} from 'yup';
 
 import {seasonSchema, teamNumberSchema} from './directory';
-import {createTextSchema, timestampSchema} from './schemaPrimitives';
+import {
+  booleanSchema,
+  createTextSchema,
+  timestampSchema,
+} from './schemaPrimitives';
 import {MEMBER_LIMIT} from './scoutTeam';
 import {type WorkspaceRecord, workspaceRecordShape} from './workspaceRecord';
 
@@ -25,6 +29,8 @@ export interface RobotProfileEdit extends RobotDetails {
   baseUpdatedAt: number | null;
   /** The `conflictingNotes` that the editor displayed. */
   resolvedNotes: string[];
+  /** True when the editor displayed a drivetrain, which an empty one then clears. */
+  wasDrivetrainDisplayed?: boolean;
 }
 
 export const DRIVETRAIN_MAX_LENGTH = 120;
@@ -38,12 +44,17 @@ export const getRobotProfileId = (
 
 /**
  * Returns the profile after `edit`. The later `updatedAt` wins. When `edit` was
- * not based on `stored`, the losing notes are added to `conflictingNotes`, and
- * the losing drivetrain replaces an empty one.
+ * not based on `stored`, the losing notes are added to `conflictingNotes`. The
+ * losing drivetrain replaces an empty one, unless `edit` cleared it from `stored`.
  */
 export const applyRobotProfileEdit = (
   stored: RobotProfile | undefined,
-  {baseUpdatedAt, resolvedNotes, ...edited}: RobotProfileEdit,
+  {
+    baseUpdatedAt,
+    resolvedNotes,
+    wasDrivetrainDisplayed,
+    ...edited
+  }: RobotProfileEdit,
 ): RobotProfile => {
   if (!stored) {
     return {...edited, conflictingNotes: []};
@@ -55,8 +66,10 @@ export const applyRobotProfileEdit = (
     ...difference(stored.conflictingNotes, resolvedNotes),
     ...(isConcurrent ? [loser.notes] : []),
   ]).filter(notes => notes !== '' && notes !== winner.notes);
+  // `baseUpdatedAt` is not enough: a losing edit adds its drivetrain without changing `updatedAt`.
+  const canClearDrivetrain = !isConcurrent && wasDrivetrainDisplayed;
   const drivetrain =
-    isConcurrent && winner.drivetrain === ''
+    winner.drivetrain === '' && !canClearDrivetrain
       ? loser.drivetrain
       : winner.drivetrain;
   return {...winner, drivetrain, conflictingNotes};
@@ -72,4 +85,5 @@ export const robotProfileEditSchema: ObjectSchema<RobotProfileEdit> = object({
   notes: notesSchema,
   baseUpdatedAt: timestampSchema.nullable(),
   resolvedNotes: array(notesSchema).max(MEMBER_LIMIT).required(),
+  wasDrivetrainDisplayed: booleanSchema.optional(),
 });

@@ -126,28 +126,32 @@ it.each(ADMIN_CALLABLES)('%s rejects a scout', async name => {
 });
 
 describe.each([
-  {defect: 'missing', parameterPattern: /./, getInvalidValue: () => undefined},
+  {
+    defect: 'missing',
+    isApplicable: (_parameter, schema) => !schema.describe().optional,
+    getInvalidValue: () => undefined,
+  },
   {
     defect: 'mistyped',
-    parameterPattern: /./,
+    isApplicable: () => true,
     getInvalidValue: value =>
       typeof value === 'string' ? 123456 : JSON.stringify(value),
   },
   {
     defect: 'oversized',
-    parameterPattern: /./,
+    isApplicable: () => true,
     getInvalidValue: value =>
       OVERSIZED_VALUES[typeof value] ?? Array(201).fill(value?.[0] ?? 'x'),
   },
   {
     defect: 'a path',
-    parameterPattern: /^id$|Id$|Key$|Code$/,
+    isApplicable: parameter => /^id$|Id$|Key$|Code$/.test(parameter),
     getInvalidValue: () => 'a/b/cd',
   },
-])('a parameter that is $defect', ({parameterPattern, getInvalidValue}) => {
+])('a parameter that is $defect', ({isApplicable, getInvalidValue}) => {
   const getParameters = (name: CallableName) =>
     Object.keys(callableSchemas[name].fields).filter(parameter =>
-      parameterPattern.test(parameter),
+      isApplicable(parameter, callableSchemas[name].fields[parameter]),
     );
 
   it.each(CALLABLES.filter(name => getParameters(name).length > 0))(

@@ -21,7 +21,7 @@ const saveProfile = (overrides = {}) =>
 
 const readProfiles = () => readWorkspaceRecords('robotProfiles', scoutTeamId);
 
-it('stores a first edit without baseUpdatedAt and resolvedNotes', async () => {
+it("stores only the profile's keys of a first edit", async () => {
   const profile = await saveProfile(EARLIER_EDIT);
 
   expect(profile).toEqual({
@@ -71,6 +71,19 @@ it('removes the conflicting notes that the editor displayed', async () => {
   });
 
   expect(profile.conflictingNotes).toEqual([]);
+});
+
+it('clears a drivetrain that the editor displayed', async () => {
+  const {updatedAt} = await saveProfile(EARLIER_EDIT);
+
+  const profile = await saveProfile({
+    ...LATER_EDIT,
+    baseUpdatedAt: updatedAt,
+    drivetrain: '',
+    wasDrivetrainDisplayed: true,
+  });
+
+  expect(profile.drivetrain).toBe('');
 });
 
 it('writes nothing on a replay', async () => {

@@ -96,6 +96,7 @@ export const buildRobotEdit = (scoutTeamId: string, overrides = {}) => ({
   notes: 'Fast intake',
   baseUpdatedAt: null,
   resolvedNotes: [],
+  wasDrivetrainDisplayed: false,
   updatedAt: UPDATED_AT,
   ...overrides,
 });

@@ -48,6 +48,9 @@ export const saveRobotProfile =
             queuedEdit?.resolvedNotes,
             displayedProfile?.conflictingNotes,
           ),
+          wasDrivetrainDisplayed: Boolean(
+            queuedEdit?.wasDrivetrainDisplayed || displayedProfile?.drivetrain,
+          ),
         },
       }),
     );

@@ -104,11 +104,15 @@ describe('applyRobotProfileEdit', () => {
     },
   );
 
-  it('clears the drivetrain when the edit is based on it', () => {
-    expect(
-      applyRobotProfileEdit(STORED_PROFILE, createEdit({drivetrain: ''}))
-        .drivetrain,
-    ).toBe('');
+  it.each([
+    ['clears a drivetrain that the editor displayed', true, ''],
+    ['keeps a drivetrain that the editor did not display', false, 'Tank'],
+  ])('%s', (_description, wasDrivetrainDisplayed, expected) => {
+    const edit = createEdit({drivetrain: '', wasDrivetrainDisplayed});
+
+    expect(applyRobotProfileEdit(STORED_PROFILE, edit).drivetrain).toBe(
+      expected,
+    );
   });
 
   it('removes only the conflicting notes that the editor displayed', () => {

@@ -85,34 +85,71 @@ describe('two members edit one profile offline', () => {
   });
 });
 
-it('merges a losing edit of only the drivetrain, without a notice', async () => {
-  const earlierClient = await startOfflineClient();
-  const laterClient = await startClient({
-    server: earlierClient.server,
-    account: SECOND_SCOUT,
-  });
-  await earlierClient.dispatch(
-    saveRobotProfile(
-      {
-        season: SEASON,
-        teamNumber: TEAM_NUMBER,
-        drivetrain: 'Swerve',
-        notes: '',
-      },
-      undefined,
-    ),
-  );
-  await advanceTime(1_000);
-  await laterClient.saveRobotNotes('Fast climb');
-  await advanceTime();
+describe('a losing edit of only the drivetrain', () => {
+  let earlierClient;
+  let laterClient;
 
-  await earlierClient.setOnline(true);
-
-  expect(laterClient.getRobotProfile()).toMatchObject({
-    drivetrain: 'Swerve',
-    notes: 'Fast climb',
+  beforeEach(async () => {
+    earlierClient = await startOfflineClient();
+    laterClient = await startClient({
+      server: earlierClient.server,
+      account: SECOND_SCOUT,
+    });
+    await earlierClient.dispatch(
+      saveRobotProfile(
+        {
+          season: SEASON,
+          teamNumber: TEAM_NUMBER,
+          drivetrain: 'Swerve',
+          notes: '',
+        },
+        undefined,
+      ),
+    );
+    await advanceTime(1_000);
+    await laterClient.saveRobotNotes('Fast climb');
+    await advanceTime();
   });
-  expect(earlierClient.select(selectNotices)).toEqual([]);
+
+  it('is merged into the later edit', async () => {
+    await earlierClient.setOnline(true);
+
+    expect(laterClient.getRobotProfile()).toMatchObject({
+      drivetrain: 'Swerve',
+      notes: 'Fast climb',
+    });
+  });
+
+  it('causes no notice', async () => {
+    await earlierClient.setOnline(true);
+
+    expect(earlierClient.select(selectNotices)).toEqual([]);
+  });
+
+  it('is kept by an edit from a phone that has not received it', async () => {
+    await laterClient.setOnline(false);
+    await earlierClient.setOnline(true);
+
+    await laterClient.saveRobotNotes('Fast climb, slow intake');
+    await laterClient.setOnline(true);
+
+    expect(earlierClient.getRobotProfile()).toMatchObject({
+      drivetrain: 'Swerve',
+      notes: 'Fast climb, slow intake',
+    });
+  });
+
+  it('is cleared by an edit that displayed it, also after a second offline edit', async () => {
+    await earlierClient.setOnline(true);
+    await laterClient.setOnline(false);
+
+    // `saveRobotNotes` submits an empty drivetrain.
+    await laterClient.saveRobotNotes('New chassis');
+    await laterClient.saveRobotNotes('New chassis tomorrow');
+    await laterClient.setOnline(true);
+
+    expect(earlierClient.getRobotProfile().drivetrain).toBe('');
+  });
 });
 
 describe("one member's edits do not conflict", () => {
