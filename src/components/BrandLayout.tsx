@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {DEFAULT_TEAM_COLORS} from '../domain/scoutTeam';
@@ -10,6 +10,29 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {KeyboardScrollView} from './KeyboardScrollView';
 
+// On a shorter screen, the full brand pushes the main action out of view.
+const FULL_BRAND_MIN_WINDOW_HEIGHT = 640;
+
+const Brand = () => {
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height / fontScale < FULL_BRAND_MIN_WINDOW_HEIGHT;
+  return (
+    <View style={isCompact ? styles.compactBrand : styles.brand}>
+      <View style={[styles.logo, isCompact && styles.compactLogo]}>
+        <Icon name="robot-industrial" size={isCompact ? 32 : 56} />
+      </View>
+      <AppText role="heading" variant="display" color={colors.white}>
+        Pitcard
+      </AppText>
+      {!isCompact && (
+        <AppText color={colors.white} align="center">
+          Scout every robot, signal or not.
+        </AppText>
+      )}
+    </View>
+  );
+};
+
 interface Props {
   children?: ReactNode;
 }
@@ -19,17 +42,7 @@ export const BrandLayout = ({children}: Props) => (
   <PaletteProvider {...DEFAULT_TEAM_COLORS}>
     <SafeAreaView style={styles.screen}>
       <KeyboardScrollView contentContainerStyle={styles.content}>
-        <View style={styles.brand}>
-          <View style={styles.logo}>
-            <Icon name="robot-industrial" size={56} />
-          </View>
-          <AppText role="heading" variant="display" color={colors.white}>
-            Pitcard
-          </AppText>
-          <AppText color={colors.white} align="center">
-            Scout every robot, signal or not.
-          </AppText>
-        </View>
+        <Brand />
         {children}
       </KeyboardScrollView>
     </SafeAreaView>
@@ -44,6 +57,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginBottom: spacing.xxl + spacing.md,
   },
+  compactBrand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.lg,
+  },
   logo: {
     width: 84,
     height: 84,
@@ -53,5 +73,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     borderBottomRightRadius: spacing.sm,
     backgroundColor: DEFAULT_TEAM_COLORS.accentColor,
+  },
+  compactLogo: {
+    width: 48,
+    height: 48,
+    marginBottom: 0,
+    borderRadius: radius.tile,
+    borderBottomRightRadius: spacing.xs,
   },
 });

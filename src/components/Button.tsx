@@ -22,7 +22,11 @@ const getVariantColors = (palette: TeamPalette) => ({
     text: palette.onPrimary,
     outline: palette.primaryOutline,
   },
-  tonal: {fill: palette.primaryTint, text: palette.primaryText},
+  tonal: {
+    fill: palette.primaryTint,
+    text: palette.primaryText,
+    outline: palette.primaryTintOutline,
+  },
   outlined: {fill: colors.white, text: colors.text, outline: colors.outline},
   destructive: {fill: colors.error, text: colors.white},
   destructiveTonal: statusColors.error,

@@ -1,15 +1,23 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import type {SyncState} from '../domain/workspaceRecord';
 import {spacing, TOUCH_TARGET_SIZE} from '../theme/metrics';
 import {AppText} from './AppText';
+import {SyncStateChip} from './SyncStateChip';
 import {Touchable} from './Touchable';
+
+// With less room than this beside the chip, the texts go above it.
+const TEXTS_MIN_WIDTH = 150;
 
 interface Props {
   title: string;
   titleColor?: string;
+  titleLineCount?: number;
   subtitle?: string;
   subtitleLineCount?: number;
+  /** Shown as a chip. */
+  syncState?: SyncState;
   leading?: ReactNode;
   /** Part of the row's own touch target. */
   trailing?: ReactNode;
@@ -25,8 +33,10 @@ interface Props {
 export const ListRow = ({
   title,
   titleColor,
+  titleLineCount,
   subtitle,
   subtitleLineCount = 3,
+  syncState,
   leading,
   trailing,
   action,
@@ -37,16 +47,22 @@ export const ListRow = ({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="label" color={titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="secondary" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText
+            variant="label"
+            color={titleColor}
+            numberOfLines={titleLineCount}>
+            {title}
           </AppText>
-        ) : null}
-        {children}
+          {subtitle ? (
+            <AppText variant="secondary" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+        {syncState && <SyncStateChip syncState={syncState} />}
       </View>
       {trailing}
     </>
@@ -79,6 +95,15 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     paddingVertical: spacing.md,
   },
-  texts: {flex: 1},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  // No `flexShrink`: Yoga ignores the basis of an only child that grows and shrinks.
+  texts: {flexGrow: 1, flexBasis: TEXTS_MIN_WIDTH, maxWidth: '100%'},
   action: {marginRight: -spacing.sm},
 });

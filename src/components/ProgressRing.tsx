@@ -9,6 +9,9 @@ const SIZE = 116;
 const STROKE_WIDTH = 9;
 const CENTER = SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
+// Separates the disc from the ring, which is near-black too on a light band.
+const DISC_GAP = 2;
+const DISC_RADIUS = CENTER - STROKE_WIDTH - DISC_GAP;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE = {cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH};
 
@@ -25,7 +28,8 @@ export const ProgressRing = ({progress, children}: Props) => {
   return (
     <View style={styles.ring}>
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        <Circle {...CIRCLE} stroke={bandControl} fill={colors.header} />
+        <Circle cx={CENTER} cy={CENTER} r={DISC_RADIUS} fill={colors.header} />
+        <Circle {...CIRCLE} stroke={bandControl} fill="none" />
         <Circle
           {...CIRCLE}
           stroke={bandHighlight}

@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../theme/colors';
 import {radius, spacing} from '../theme/metrics';
 import {AppText} from './AppText';
-import {IconButton} from './IconButton';
+import {HeaderIconButton} from './HeaderIconButton';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -23,15 +23,12 @@ export const ScreenHeader = ({
   <View
     style={[styles.header, {paddingTop: useSafeAreaInsets().top + spacing.md}]}>
     {onBack && (
-      <View style={styles.back}>
-        <IconButton
-          icon="chevron-left"
-          iconSize={32}
-          label="Back"
-          color={colors.white}
-          onPress={() => onBack()}
-        />
-      </View>
+      <HeaderIconButton
+        icon="chevron-left"
+        label="Back"
+        edge="leading"
+        onPress={onBack}
+      />
     )}
     <View style={styles.titles}>
       <AppText
@@ -65,6 +62,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.header,
     backgroundColor: colors.header,
   },
-  back: {marginLeft: -spacing.lg},
   titles: {flex: 1, marginRight: spacing.sm},
 });

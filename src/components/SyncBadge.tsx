@@ -12,6 +12,7 @@ interface QueueSummary {
   pendingCount: number;
   failedCount: number;
   isOnline: boolean;
+  isStorageFull: boolean;
 }
 
 interface Props extends QueueSummary {
@@ -22,7 +23,11 @@ const getIcon = ({
   pendingCount,
   failedCount,
   isOnline,
+  isStorageFull,
 }: QueueSummary): IconName => {
+  if (isStorageFull) {
+    return 'database-alert-outline';
+  }
   if (failedCount > 0) {
     return 'cloud-alert-outline';
   }
@@ -33,14 +38,14 @@ const getIcon = ({
 };
 
 const getColors = (
-  {pendingCount, failedCount}: QueueSummary,
+  {pendingCount, failedCount, isStorageFull}: QueueSummary,
   palette: TeamPalette,
 ) => {
-  if (failedCount > 0) {
+  if (isStorageFull || failedCount > 0) {
     return statusColors.error;
   }
   return pendingCount > 0
-    ? {fill: palette.accent, text: palette.onAccent}
+    ? {fill: palette.headerHighlight, text: palette.onHeaderHighlight}
     : {fill: colors.headerControl, text: colors.white};
 };
 
@@ -49,10 +54,11 @@ export const SyncBadge = ({onPress, ...summary}: Props) => {
   const unsyncedCount = summary.pendingCount + summary.failedCount;
   const failureLabel =
     summary.failedCount > 0 ? `, ${summary.failedCount} failed` : '';
+  const storageLabel = summary.isStorageFull ? ', storage full' : '';
 
   return (
     <Touchable
-      aria-label={`Sync status, ${unsyncedCount} unsynced${failureLabel}`}
+      aria-label={`Sync status, ${unsyncedCount} unsynced${failureLabel}${storageLabel}`}
       onPress={onPress}
       style={styles.target}>
       <View style={[styles.badge, {backgroundColor: fill}]}>

@@ -74,6 +74,15 @@ it('says that storage is full when a download cannot be stored', async () => {
   expect(screen.getByText('Phone storage is full')).toBeVisible();
 });
 
+it('flags full storage in the sync badge', async () => {
+  const {server, services} = await startApp();
+  services.storage.failWrites();
+
+  await applyChange(() => server.cards.put(createCard()));
+
+  expect(screen.getByRole('button', {name: /storage full$/})).toBeVisible();
+});
+
 describe('the notice about corrupt data', () => {
   const NOTICE = /^Some data on this phone was damaged/;
   let services;

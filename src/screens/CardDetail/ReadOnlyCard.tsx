@@ -4,7 +4,6 @@ import {ListPanel} from '../../components/ListPanel';
 import {ListRow} from '../../components/ListRow';
 import {Panel} from '../../components/Panel';
 import {ScreenScroll} from '../../components/ScreenScroll';
-import {SyncStateChip} from '../../components/SyncStateChip';
 import type {ScoutCard} from '../../domain/scoutCard';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -50,9 +49,7 @@ export const ReadOnlyCard = ({card}: Props) => {
             leading={<IconCircle icon="clipboard-text-outline" />}
             title={authorName}
             subtitle={`Scouted ${formatDayAndTime(card.createdAt)}`}
-            trailing={
-              <SyncStateChip syncState={entry?.syncState ?? 'synced'} />
-            }
+            syncState={entry?.syncState ?? 'synced'}
           />
         </ListPanel>
         {entry?.syncState === 'failed' && (

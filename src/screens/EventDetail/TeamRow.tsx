@@ -40,6 +40,7 @@ export const TeamRow = memo(({eventKey, team}: Props) => {
     <ListRow
       accessibilityLabel={`${formatTeamTitle(team)}, ${formatCount(cardCount, 'card')}, ${formatCount(photoCount, 'photo')}`}
       title={team.name}
+      titleLineCount={2}
       subtitle={formatLocation({city: team.city, region: team.region})}
       subtitleLineCount={1}
       leading={<LabelTile label={team.number} isHighlighted={cardCount > 0} />}

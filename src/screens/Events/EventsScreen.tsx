@@ -3,6 +3,7 @@ import {useMemo, useState} from 'react';
 import {Band} from '../../components/Band';
 import {EmptyState} from '../../components/EmptyState';
 import {ListPanel} from '../../components/ListPanel';
+import {MenuRow} from '../../components/MenuRow';
 import {ScreenList} from '../../components/ScreenList';
 import {SearchField} from '../../components/SearchField';
 import {showErrorToast} from '../../components/ToastHost';
@@ -21,6 +22,7 @@ import {selectFollowedEventKeys} from '../../store/followedEvents/followedEvents
 import {selectDrafts} from '../../store/scoutCards/scoutCards.selectors';
 import {selectIsDownloadingDirectory} from '../../store/syncStatus/syncStatus.selectors';
 import {selectScoutTeam} from '../../store/workspace/workspace.selectors';
+import type {ScreenProps} from '../../types/navigation';
 import {getTodayDate} from '../../utils/dates';
 import {filterByQuery} from '../../utils/search';
 import {joinDetails} from '../../utils/text';
@@ -32,13 +34,15 @@ import {groupEvents} from './eventSections';
 import {NoEventsState} from './NoEventsState';
 import {ResumeDraftRow} from './ResumeDraftRow';
 import {SeasonSelector} from './SeasonSelector';
+import {useSetupSteps} from './useSetupSteps';
 
-export const EventsScreen = () => {
+export const EventsScreen = ({navigation}: ScreenProps<'Events'>) => {
   const dispatch = useAppDispatch();
   const scoutTeam = useAppSelector(selectScoutTeam);
   const status = useAppSelector(selectDirectoryStatus);
   const followedEventKeys = useAppSelector(selectFollowedEventKeys);
   const drafts = useAppSelector(selectDrafts);
+  const setupSteps = useSetupSteps();
   const isSyncDownloading = useAppSelector(selectIsDownloadingDirectory);
   const [query, setQuery] = useState('');
   const [selectedSeason, setSelectedSeason] = useState<number | null>(null);
@@ -60,6 +64,25 @@ export const EventsScreen = () => {
     );
     return groupEvents(matchingEvents, followedEventKeys, today);
   }, [events, query, followedEventKeys, today]);
+
+  const setupPanel = setupSteps.length > 0 && (
+    <ListPanel title="Set up your team">
+      {setupSteps.map(({screenName, ...rowProps}) => (
+        <MenuRow
+          key={screenName}
+          {...rowProps}
+          onPress={() => navigation.navigate(screenName)}
+        />
+      ))}
+    </ListPanel>
+  );
+  const draftsPanel = drafts.length > 0 && (
+    <ListPanel title="Unfinished cards">
+      {drafts.map(draft => (
+        <ResumeDraftRow key={draft.id} draft={draft} />
+      ))}
+    </ListPanel>
+  );
 
   return (
     <SignedInLayout
@@ -91,13 +114,12 @@ export const EventsScreen = () => {
           </Band>
         }
         header={
-          drafts.length > 0 &&
-          query === '' && (
-            <ListPanel title="Unfinished cards">
-              {drafts.map(draft => (
-                <ResumeDraftRow key={draft.id} draft={draft} />
-              ))}
-            </ListPanel>
+          query === '' &&
+          (setupPanel || draftsPanel) && (
+            <>
+              {setupPanel}
+              {draftsPanel}
+            </>
           )
         }
         emptyState={

@@ -17,7 +17,7 @@ import {joinDetails} from '../../utils/text';
 import {SignedInLayout} from '../shared/SignedInLayout';
 import {AddFieldButton} from './AddFieldButton';
 import {ArchivedFields} from './ArchivedFields';
-import {DiscardDraftButton} from './DiscardDraftButton';
+import {DiscardChangesButton} from './DiscardChangesButton';
 import {NoFieldsState} from './NoFieldsState';
 import {PublishBar} from './PublishBar';
 import {PublishStatus} from './PublishStatus';
@@ -66,7 +66,7 @@ export const FieldBuilderScreen = () => {
           <NoFieldsState hasArchivedFields={hasFields} />
         )}
         <ArchivedFields />
-        {hasChanges && <DiscardDraftButton />}
+        {hasChanges && <DiscardChangesButton />}
         {!hasFields && <BottomInset />}
       </Animated.ScrollView>
       {hasFields && <PublishBar onSubmitted={revealPublishStatus} />}

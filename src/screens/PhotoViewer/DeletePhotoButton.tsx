@@ -1,15 +1,12 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {ConfirmDialog} from '../../components/ConfirmDialog';
-import {IconButton} from '../../components/IconButton';
+import {HeaderIconButton} from '../../components/HeaderIconButton';
 import {showErrorToast, showToast} from '../../components/ToastHost';
 import type {Photo} from '../../domain/photo';
 import {useAppDispatch} from '../../hooks/storeHooks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {deletePhoto} from '../../store/photos/photos.thunks';
-import {colors} from '../../theme/colors';
-import {spacing} from '../../theme/metrics';
 
 interface Props {
   photo: Photo;
@@ -30,12 +27,10 @@ export const DeletePhotoButton = ({photo}: Props) => {
   };
 
   return (
-    <View style={styles.button}>
-      <IconButton
+    <>
+      <HeaderIconButton
         icon="trash-can-outline"
-        iconSize={26}
         label="Delete"
-        color={colors.white}
         onPress={() => setConfirming(true)}
       />
       {isConfirming && (
@@ -47,10 +42,6 @@ export const DeletePhotoButton = ({photo}: Props) => {
           onCancel={() => setConfirming(false)}
         />
       )}
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  button: {marginRight: -spacing.sm},
-});

@@ -4,7 +4,6 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {BottomInset} from '../../components/BottomInset';
 import {ListRow} from '../../components/ListRow';
-import {SyncStateChip} from '../../components/SyncStateChip';
 import type {Photo} from '../../domain/photo';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -44,7 +43,7 @@ export const PhotoDetailsSheet = ({photo}: Props) => {
         <ListRow
           title={authorName}
           subtitle={upperFirst(formatDayAndTime(photo.takenAt))}
-          trailing={<SyncStateChip syncState={entry?.syncState ?? 'synced'} />}
+          syncState={entry?.syncState ?? 'synced'}
         />
         {photo.caption ? <AppText selectable>{photo.caption}</AppText> : null}
         <BottomInset />

@@ -1,8 +1,8 @@
 import {Button} from '../../components/Button';
+import {NoticeDialog} from '../../components/NoticeDialog';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {selectIsOnlyMember} from '../../store/workspace/workspace.selectors';
-import {NoticeDialog} from '../shared/account/NoticeDialog';
 
 interface Props {
   onClose: () => void;

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {ListPanel} from '../../components/ListPanel';
+import {MenuRow} from '../../components/MenuRow';
 import {ScreenScroll} from '../../components/ScreenScroll';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {
@@ -21,7 +22,6 @@ import {DeleteAccountDialog} from './DeleteAccountDialog';
 import {DisplayNameDialog} from './DisplayNameDialog';
 import {LeaveTeamDialog} from './LeaveTeamDialog';
 import {ProfileBand} from './ProfileBand';
-import {ProfileRow} from './ProfileRow';
 import {SignOutDialog} from './SignOutDialog';
 
 type DialogName = 'displayName' | 'signOut' | 'leaveTeam' | 'deleteAccount';
@@ -45,13 +45,13 @@ export const ProfileScreen = ({navigation}: ScreenProps<'Profile'>) => {
       <ScreenScroll band={<ProfileBand displayName={displayName} />}>
         {isAdmin && (
           <ListPanel title="Manage your team">
-            <ProfileRow
+            <MenuRow
               icon="account-group-outline"
               title="Team settings"
               subtitle="Invite code, colours and members"
               onPress={() => navigation.navigate('TeamSettings')}
             />
-            <ProfileRow
+            <MenuRow
               icon="format-list-checks"
               title="Field builder"
               subtitle="What your scout cards ask"
@@ -61,14 +61,14 @@ export const ProfileScreen = ({navigation}: ScreenProps<'Profile'>) => {
         )}
         <ListPanel title="Account">
           {displayName !== '' && (
-            <ProfileRow
+            <MenuRow
               icon="pencil-outline"
               title="Display name"
               subtitle={displayName}
               onPress={() => setOpenDialog('displayName')}
             />
           )}
-          <ProfileRow
+          <MenuRow
             icon="email-outline"
             title="E-mail"
             subtitle={authUser?.email}
@@ -76,14 +76,14 @@ export const ProfileScreen = ({navigation}: ScreenProps<'Profile'>) => {
         </ListPanel>
         <ListPanel>
           {profile?.scoutTeamId && (
-            <ProfileRow
+            <MenuRow
               isDestructive
               icon="exit-run"
               title="Leave team"
               onPress={() => setOpenDialog('leaveTeam')}
             />
           )}
-          <ProfileRow
+          <MenuRow
             isDestructive
             icon="trash-can-outline"
             title="Delete account"

@@ -4,7 +4,6 @@ import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {IconCircle} from '../../components/IconCircle';
 import {ListRow} from '../../components/ListRow';
-import {SyncStateChip} from '../../components/SyncStateChip';
 import type {QueueEntry} from '../../store/syncQueue/queueEntry';
 import {colors} from '../../theme/colors';
 import {formatTimestamp} from '../../utils/dates';
@@ -32,7 +31,7 @@ export const EntryRow = memo(({entry, onOpen}: Props) => {
           `Saved ${formatTimestamp(entry.createdAt)}`,
           detail,
         )}
-        trailing={<SyncStateChip syncState="pending" />}
+        syncState="pending"
       />
     );
   }

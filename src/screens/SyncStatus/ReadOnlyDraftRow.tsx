@@ -5,11 +5,9 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
-import {Icon, type IconName} from '../../components/Icon';
-import {IconCircle} from '../../components/IconCircle';
-import {ListRow} from '../../components/ListRow';
+import type {IconName} from '../../components/Icon';
+import {MenuRow} from '../../components/MenuRow';
 import {showErrorToast} from '../../components/ToastHost';
-import {colors} from '../../theme/colors';
 
 interface Props {
   icon: IconName;
@@ -39,11 +37,10 @@ export const ReadOnlyDraftRow = ({
 
   return (
     <>
-      <ListRow
+      <MenuRow
         title={title}
         subtitle={hint}
-        leading={<IconCircle icon={icon} />}
-        trailing={<Icon name="chevron-right" color={colors.mutedIcon} />}
+        icon={icon}
         onPress={() => setOpenDialog('content')}
       />
       {openDialog === 'content' && (

@@ -1,7 +1,6 @@
 import {memo} from 'react';
 
 import {ListRow} from '../../components/ListRow';
-import {SyncStateChip} from '../../components/SyncStateChip';
 import type {ScoutCard} from '../../domain/scoutCard';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -30,7 +29,7 @@ export const CardRow = memo(({card}: Props) => {
     <ListRow
       title={joinDetails(authorName, formatTimestamp(card.createdAt))}
       subtitle={fields && formatAnswerSummary(fields, card.values)}
-      trailing={<SyncStateChip syncState={syncState} />}
+      syncState={syncState}
       onPress={() => navigation.navigate('CardDetail', {cardId: card.id})}
     />
   );

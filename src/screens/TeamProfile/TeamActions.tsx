@@ -1,14 +1,12 @@
 import {useState} from 'react';
 
-import {AppDialog} from '../../components/AppDialog';
-import {AppText} from '../../components/AppText';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
+import {NoticeDialog} from '../../components/NoticeDialog';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {selectLatestTemplate} from '../../store/fieldTemplates/fieldTemplates.selectors';
 import {selectIsAdmin} from '../../store/workspace/workspace.selectors';
-import {colors} from '../../theme/colors';
 
 interface Props {
   eventKey: string;
@@ -22,7 +20,6 @@ export const TeamActions = ({eventKey, teamNumber, season}: Props) => {
   const hasTemplate = useAppSelector(selectLatestTemplate) !== undefined;
   const isAdmin = useAppSelector(selectIsAdmin);
   const [isNoTemplateDialogOpen, setNoTemplateDialogOpen] = useState(false);
-  const closeDialog = () => setNoTemplateDialogOpen(false);
 
   const startCard = () => {
     if (hasTemplate) {
@@ -54,13 +51,11 @@ export const TeamActions = ({eventKey, teamNumber, season}: Props) => {
         <Button label="New scout card" icon="plus" onPress={startCard} />
       </BottomBar>
       {isNoTemplateDialogOpen && (
-        <AppDialog title="No scout card yet" onDismiss={closeDialog}>
-          <AppText color={colors.secondaryText}>
-            Ask an admin to publish your team's fields, then connect once to
-            download them.
-          </AppText>
-          <Button label="OK" onPress={closeDialog} />
-        </AppDialog>
+        <NoticeDialog
+          title="No scout card yet"
+          message="Ask an admin to publish your team's fields, then connect once to download them."
+          onClose={() => setNoTemplateDialogOpen(false)}
+        />
       )}
     </>
   );

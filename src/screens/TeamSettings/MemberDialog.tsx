@@ -1,12 +1,12 @@
 import {useState} from 'react';
 
 import {Button} from '../../components/Button';
+import {NoticeDialog} from '../../components/NoticeDialog';
 import type {MemberRole, Membership} from '../../domain/scoutTeam';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {selectIsLastAdmin} from '../../store/workspace/workspace.selectors';
 import {formatDayAndTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
-import {NoticeDialog} from '../shared/account/NoticeDialog';
 import {ROLE_LABELS} from '../shared/account/roleLabels';
 import {RemoveMemberDialog} from './RemoveMemberDialog';
 import {RoleChangeDialog} from './RoleChangeDialog';

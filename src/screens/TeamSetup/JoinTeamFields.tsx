@@ -1,9 +1,8 @@
 import {useRef} from 'react';
 import type {TextInput} from 'react-native';
 
-import {IconCircle} from '../../components/IconCircle';
 import {ListPanel} from '../../components/ListPanel';
-import {ListRow} from '../../components/ListRow';
+import {MenuRow} from '../../components/MenuRow';
 import {Panel} from '../../components/Panel';
 import {TextField} from '../../components/TextField';
 import {INVITE_CODE_LENGTH} from '../../domain/scoutTeam';
@@ -44,14 +43,13 @@ export const JoinTeamFields = ({form, rejectionMessage}: Props) => {
         />
       </Panel>
       <ListPanel>
-        <ListRow
-          leading={<IconCircle icon="ticket-confirmation-outline" />}
+        <MenuRow
+          icon="ticket-confirmation-outline"
           title="No code yet?"
           subtitle="Ask your team's admin to share it from Team settings."
-          subtitleLineCount={4}
         />
-        <ListRow
-          leading={<IconCircle icon="shield-lock-outline" />}
+        <MenuRow
+          icon="shield-lock-outline"
           title="Your e-mail stays private"
           subtitle="Teammates see only your name."
         />

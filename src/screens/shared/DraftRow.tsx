@@ -1,5 +1,4 @@
 import {ListRow} from '../../components/ListRow';
-import {SyncStateChip} from '../../components/SyncStateChip';
 import type {CardDraft} from '../../domain/scoutCard';
 import {useEditableFields} from '../../hooks/useEditableFields';
 import {formatAnswerProgress} from '../../utils/answers';
@@ -20,7 +19,7 @@ export const DraftRow = ({draft, title, onPress}: Props) => {
         fields && formatAnswerProgress(fields, draft.values),
         'tap to finish',
       )}
-      trailing={<SyncStateChip syncState="draft" />}
+      syncState="draft"
       onPress={onPress}
     />
   );

@@ -1,26 +1,13 @@
-import {StyleSheet, View} from 'react-native';
-
-import {IconButton} from '../../components/IconButton';
+import {HeaderIconButton} from '../../components/HeaderIconButton';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {colors} from '../../theme/colors';
-import {spacing} from '../../theme/metrics';
 
-/** The header action that opens Profile. */
 export const ProfileButton = () => {
   const navigation = useAppNavigation();
   return (
-    <View style={styles.button}>
-      <IconButton
-        icon="account-circle-outline"
-        iconSize={30}
-        label="Profile"
-        color={colors.white}
-        onPress={() => navigation.navigate('Profile')}
-      />
-    </View>
+    <HeaderIconButton
+      icon="account-circle-outline"
+      label="Profile"
+      onPress={() => navigation.navigate('Profile')}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  button: {marginRight: -spacing.sm},
-});

@@ -5,7 +5,10 @@ import {
   selectFailedEntries,
   selectPendingEntries,
 } from '../../store/syncQueue/syncQueue.selectors';
-import {selectIsOnline} from '../../store/syncStatus/syncStatus.selectors';
+import {
+  selectIsOnline,
+  selectSyncPhase,
+} from '../../store/syncStatus/syncStatus.selectors';
 
 export const SyncStatusButton = () => {
   const navigation = useAppNavigation();
@@ -16,12 +19,16 @@ export const SyncStatusButton = () => {
     state => selectFailedEntries(state).length,
   );
   const isOnline = useAppSelector(selectIsOnline);
+  const isStorageFull = useAppSelector(
+    state => selectSyncPhase(state) === 'storageFull',
+  );
 
   return (
     <SyncBadge
       pendingCount={pendingCount}
       failedCount={failedCount}
       isOnline={isOnline}
+      isStorageFull={isStorageFull}
       onPress={() => navigation.navigate('SyncStatus')}
     />
   );

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppDialog} from '../../../components/AppDialog';
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {colors} from '../../../theme/colors';
-import {spacing} from '../../../theme/metrics';
+import {colors} from '../theme/colors';
+import {spacing} from '../theme/metrics';
+import {AppDialog} from './AppDialog';
+import {AppText} from './AppText';
+import {Button} from './Button';
 
 interface Props {
   title: string;

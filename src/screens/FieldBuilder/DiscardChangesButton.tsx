@@ -9,7 +9,7 @@ import {discardTemplateDraft} from '../../store/fieldTemplates/templateDraft.thu
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
 
-export const DiscardDraftButton = () => {
+export const DiscardChangesButton = () => {
   const dispatch = useAppDispatch();
   const [isConfirming, setConfirming] = useState(false);
 

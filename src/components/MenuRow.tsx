@@ -1,7 +1,7 @@
-import {Icon, type IconName} from '../../components/Icon';
-import {IconCircle} from '../../components/IconCircle';
-import {ListRow} from '../../components/ListRow';
-import {colors} from '../../theme/colors';
+import {colors} from '../theme/colors';
+import {Icon, type IconName} from './Icon';
+import {IconCircle} from './IconCircle';
+import {ListRow} from './ListRow';
 
 interface Props {
   icon: IconName;
@@ -11,11 +11,7 @@ interface Props {
   onPress?: () => void;
 }
 
-export const ProfileRow = ({
-  icon,
-  isDestructive = false,
-  ...rowProps
-}: Props) => (
+export const MenuRow = ({icon, isDestructive = false, ...rowProps}: Props) => (
   <ListRow
     {...rowProps}
     titleColor={isDestructive ? colors.error : undefined}
