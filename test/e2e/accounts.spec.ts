@@ -8,6 +8,7 @@ import type {Member, Workspace} from '../../dev/backend/workspaces';
 import {readSignInCode} from '../support/mailbox';
 import {expect, test} from './support/fixtures';
 import {
+  enterText,
   expectUnsyncedCount,
   getVisibleText,
   openTeam,
@@ -19,12 +20,9 @@ import {
 const PRIMARY_COLOR = '#7A1F5C';
 const ACCENT_COLOR = '#9BE8D8';
 
-const fillField = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', {name}).fill(text);
-
 const chooseColor = async (page: Page, colorLabel: string, color: string) => {
   await pressButton(page, new RegExp(`^${colorLabel} colour`));
-  await fillField(page, 'Hex code', color);
+  await enterText(page, 'Hex code', color);
   await pressButton(page, 'Done');
 };
 
@@ -74,14 +72,14 @@ test('acceptance 1: a new workspace has the chosen colours and no fields', async
 }) => {
   const {email} = createAccount();
   const {page, goOffline} = await openClient();
-  await fillField(page, 'E-mail', email);
+  await enterText(page, 'E-mail', email);
   await pressButton(page, 'E-mail me a code');
-  await fillField(page, 'Sign-in code', await readSignInCode(email));
+  await enterText(page, 'Sign-in code', await readSignInCode(email));
 
   await page.getByRole('tab', {name: 'Create team'}).click();
-  await fillField(page, 'Your name', 'Noa');
-  await fillField(page, 'Team name', 'Iron Owls');
-  await fillField(page, 'Team number', '1234');
+  await enterText(page, 'Your name', 'Noa');
+  await enterText(page, 'Team name', 'Iron Owls');
+  await enterText(page, 'Team number', '1234');
   await chooseColor(page, 'Primary', PRIMARY_COLOR);
   await chooseColor(page, 'Accent', ACCENT_COLOR);
   await pressButton(page, 'Create team');
@@ -114,7 +112,7 @@ test('a new user joins with the invite code that an admin shared', async ({
   );
 
   const {page} = await openClient(createAccount('Noa New'));
-  await fillField(page, 'Invite code', invitation.split(' ').at(-1));
+  await enterText(page, 'Invite code', invitation.split(' ').at(-1));
   await pressButton(page, 'Join team');
 
   await expect(getVisibleText(page, 'Iron Owls · 1234')).toBeVisible();

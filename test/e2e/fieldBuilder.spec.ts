@@ -4,6 +4,7 @@ import {writeCards} from '../../dev/backend/cards';
 import {publishTemplate} from '../../dev/backend/templates';
 import {expect, test} from './support/fixtures';
 import {
+  enterText,
   expectUnsyncedCount,
   getVisibleText,
   openEvent,
@@ -21,9 +22,6 @@ const returnToEvents = async (page: Page) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 };
-
-const enterText = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', {name}).fill(text);
 
 const publishVersion = async (page: Page, version: number) => {
   await pressButton(page, 'Publish');

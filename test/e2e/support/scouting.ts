@@ -16,6 +16,9 @@ const SYNC_TIMEOUT_MS = 60_000;
 export const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true}).click();
 
+export const enterText = (page: Page, name: string, text: string) =>
+  page.getByRole('textbox', {name}).fill(text);
+
 /** The screens under the current one stay in the page, hidden. */
 export const getVisibleText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({visible: true});
@@ -33,9 +36,7 @@ export const openTeam = async (page: Page) => {
 /** From Team profile, saves a card with one answer for POINTS_FIELD. */
 export const saveNewCard = async (page: Page, points: number) => {
   await pressButton(page, 'New scout card');
-  await page
-    .getByRole('textbox', {name: POINTS_FIELD.label})
-    .fill(String(points));
+  await enterText(page, POINTS_FIELD.label, String(points));
   await pressButton(page, 'Save');
   await expect(
     page.getByRole('button', {name: 'New scout card'}),
