@@ -13,7 +13,8 @@ test('acceptance 6: a followed event opens from the cache on every phone after a
     .getByRole('switch', {name: 'Follow Harbor City Regional'})
     .click();
 
-  for (const {page, goOffline, restart} of [follower, teammate]) {
+  // The follower must stay online until the follow has reached the teammate.
+  for (const {page, goOffline, restart} of [teammate, follower]) {
     await expect(getVisibleText(page, 'Ready offline')).toBeVisible();
     await goOffline();
     await restart();
