@@ -29,7 +29,7 @@ const DisplayNameForm = ({currentName, onClose, onDirtyChange}: FormProps) => {
     onSubmit: async submittedValues => {
       const {displayName} = updateDisplayNameSchema.cast(submittedValues);
       await dispatch(updateDisplayName(displayName));
-      showToast('success', 'Name changed.');
+      showToast('success', 'Name changed');
       onClose();
     },
   });
