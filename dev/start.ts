@@ -38,7 +38,6 @@ const printInstructions = async () => {
   );
   console.log(`
 Pitcard is running at ${PREVIEW_URL}
-It is a phone app: narrow the window, or use the browser's device toolbar.
 
 Test logins (tap "Continue with Google", or request a code, which prints here):
 ${loginLines.join('\n')}

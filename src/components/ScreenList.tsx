@@ -9,7 +9,7 @@ import {PanelSegment} from './PanelSegment';
 // In viewport heights. The default of 21 would mount most of a season's events.
 const WINDOW_SIZE = 5;
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   title?: string;
   items: Item[];
 }

@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 
 import type {AppThunk} from '../store/appThunk';
 import {selectDirectoryStatus} from '../store/directory/directory.selectors';
-import {selectIsOnline} from '../store/syncStatus/syncStatus.selectors';
+import {selectCanReadServer} from '../store/syncStatus/syncStatus.selectors';
 import {useAppDispatch, useAppSelector} from './storeHooks';
 
 /**
@@ -14,9 +14,7 @@ export const useDirectoryDownload = <Key>(
   key: Key | null,
 ) => {
   const dispatch = useAppDispatch();
-  const canDownload = useAppSelector(
-    state => selectIsOnline(state) && state.syncStatus.isAuthRestored,
-  );
+  const canDownload = useAppSelector(selectCanReadServer);
   const directoryVersion = useAppSelector(
     state => selectDirectoryStatus(state)?.updatedAt,
   );

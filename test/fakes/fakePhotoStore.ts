@@ -44,7 +44,7 @@ export const createFakePhotoStore = (
       network.intercept('upload', delayResponse(delayMs)),
     failUploads: () => network.intercept('upload', resetRequest),
     /** Responds with a 403. */
-    refuseUploads: () =>
+    denyUploads: () =>
       network.intercept(
         'upload',
         rejectRequest(new ServiceError('permission-denied', 'HTTP 403')),

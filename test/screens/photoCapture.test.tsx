@@ -183,7 +183,7 @@ describe('the limit of 30 photos', () => {
 
   it('does not count a failed photo', async () => {
     await putServerPhotos(server, 29);
-    services.photoStore.refuseUploads();
+    services.photoStore.denyUploads();
     await saveNewPhoto();
 
     await pressControl('Add photo');

@@ -217,7 +217,7 @@ describe('deleting a photo', () => {
 
 describe('a failed photo', () => {
   beforeEach(async () => {
-    services.photoStore.refuseUploads();
+    services.photoStore.denyUploads();
     await saveNewPhoto();
     await pressControl('Robot photo · swerve · failed');
   });

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
 import {useServices} from '../../hooks/useServices';
 import {sendRequest} from '../../store/session/sendRequest';
-import {selectIsOnline} from '../../store/syncStatus/syncStatus.selectors';
+import {selectCanReadServer} from '../../store/syncStatus/syncStatus.selectors';
 
 type InviteCodeState =
   {status: 'loading' | 'offline' | 'failed'} | {status: 'ready'; code: string};
@@ -12,9 +12,7 @@ type InviteCodeState =
 export const useInviteCode = (scoutTeamId: string) => {
   const dispatch = useAppDispatch();
   const services = useServices();
-  const canSubscribe = useAppSelector(
-    state => selectIsOnline(state) && state.syncStatus.isAuthRestored,
-  );
+  const canSubscribe = useAppSelector(selectCanReadServer);
   const [inviteCode, setInviteCode] = useState<InviteCodeState>({
     status: 'loading',
   });

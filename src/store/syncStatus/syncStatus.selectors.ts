@@ -31,6 +31,10 @@ const selectServerConnection = (state: RootState) => {
 export const selectIsLive = (state: RootState) =>
   selectIsOnline(state) && selectServerConnection(state) === 'connected';
 
+/** Before Auth has restored the user, the server would deny a read. */
+export const selectCanReadServer = (state: RootState) =>
+  selectIsOnline(state) && state.syncStatus.isAuthRestored;
+
 export const selectLastSyncedAt = (state: RootState) =>
   state.syncCursors.lastSyncedAt;
 
@@ -53,20 +57,20 @@ export const selectNextAttemptAt = ({syncStatus}: RootState) =>
 export const selectSyncPhase = (state: RootState): SyncPhase => {
   const {hasStorageFailure, uploadLoops} = state.syncStatus;
   const serverConnection = selectServerConnection(state);
+  // First, because it is the only phase in which the user cannot keep scouting.
+  if (hasStorageFailure) {
+    return 'storageFull';
+  }
   if (!selectIsOnline(state)) {
     return 'offline';
   }
   if (Object.values(uploadLoops).some(loop => loop.isUploading)) {
     return 'uploading';
   }
-  if (serverConnection === 'disconnected') {
-    return 'unreachable';
-  }
-  // An acknowledgement that cannot be stored puts its entry in backoff too.
-  if (hasStorageFailure) {
-    return 'storageFull';
-  }
-  if (selectNextAttemptAt(state) !== null) {
+  if (
+    serverConnection === 'disconnected' ||
+    selectNextAttemptAt(state) !== null
+  ) {
     return 'unreachable';
   }
   return serverConnection === 'connected' ? 'upToDate' : 'connecting';

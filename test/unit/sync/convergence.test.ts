@@ -21,7 +21,7 @@ const ACCOUNTS = [ADMIN, SCOUT, SECOND_SCOUT];
 // Longer than the request timeout, so that the write lands after its retry began.
 const LATE_REQUEST_DELAY_MS = 25_000;
 const MAX_BACKOFF_MS = 300_000;
-// A run takes about 30 s. This allows for a slow machine, and for shrinking a failure.
+// Allows for a slow machine, and for shrinking a failure.
 const TEST_TIMEOUT_MS = 600_000;
 
 const interceptCardWrites = ({network}, interceptor) => {

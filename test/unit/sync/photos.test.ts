@@ -121,7 +121,7 @@ it('retries a network error with backoff', async () => {
 
 describe('HTTP 403', () => {
   beforeEach(async () => {
-    photoStore.refuseUploads();
+    photoStore.denyUploads();
     await startPhotoUpload();
   });
 

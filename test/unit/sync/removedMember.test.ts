@@ -87,7 +87,7 @@ it('diagnoses the removal from a denied write before the user document changes',
 
 it('diagnoses the removal from a denied photo chunk', async () => {
   server.memberships.remove(getMembershipId(SCOUT_TEAM_ID, SCOUT.id));
-  client.services.photoStore.refuseUploads();
+  client.services.photoStore.denyUploads();
 
   await advanceTime(5_000);
 

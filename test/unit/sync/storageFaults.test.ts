@@ -40,6 +40,13 @@ describe('an unwritable cache partition', () => {
     expect(getQueuedIds()).toEqual(['unwritable']);
   });
 
+  it('sets the phase storageFull while offline too', async () => {
+    await client.setOnline(true);
+    await client.setOnline(false);
+
+    expect(client.select(selectSyncPhase)).toBe('storageFull');
+  });
+
   it('sets the phase storageFull until it is written', async () => {
     await client.setOnline(true);
     expect(client.select(selectSyncPhase)).toBe('storageFull');
