@@ -28,26 +28,36 @@ const haveSameItems = (first: ScoutCard[], second: ScoutCard[]) =>
   first.length === second.length &&
   first.every((card, index) => card === second[index]);
 
+const groupsByFirstCard = new WeakMap<ScoutCard, ScoutCard[]>();
+
+/** Returns the previous array with the same cards, if there is one. */
+const reuseGroup = (group: ScoutCard[]) => {
+  const [firstCard] = group;
+  if (!firstCard) {
+    return NO_CARDS;
+  }
+  const previousGroup = groupsByFirstCard.get(firstCard);
+  if (previousGroup && haveSameItems(previousGroup, group)) {
+    return previousGroup;
+  }
+  groupsByFirstCard.set(firstCard, group);
+  return group;
+};
+
 /** The selector groups an event's cards by team, and reuses each unchanged array. */
 const createTeamGroupsSelector = (
   selectCards: (state: RootState) => ScoutCard[],
-) => {
-  let previousGroups: Record<string, ScoutCard[]> = {};
-  return createSelector(
+) =>
+  createSelector(
     [selectCards, (_state: RootState, eventKey: string) => eventKey],
     (cards, eventKey) => {
       const eventCards = cards.filter(card => card.eventKey === eventKey);
-      previousGroups = mapValues(
+      return mapValues(
         groupBy(eventCards, card => card.teamNumber),
-        (group, teamNumber) => {
-          const previousGroup = previousGroups[teamNumber] ?? NO_CARDS;
-          return haveSameItems(previousGroup, group) ? previousGroup : group;
-        },
+        reuseGroup,
       );
-      return previousGroups;
     },
   );
-};
 
 const mergeTeamCards = weakMapMemoize(
   (cachedCards: ScoutCard[], queuedCards: ScoutCard[]) =>

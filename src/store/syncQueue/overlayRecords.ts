@@ -1,6 +1,3 @@
-import keyBy from 'lodash/keyBy';
-import unionBy from 'lodash/unionBy';
-
 import type {WorkspaceRecord} from '../../domain/workspaceRecord';
 
 /** A queued record replaces the cached record with its id, unless that one is newer. */
@@ -11,9 +8,16 @@ export const overlayRecords = <SyncedRecord extends WorkspaceRecord>(
   if (queuedRecords.length === 0) {
     return cachedRecords;
   }
-  const cachedRecordsById = keyBy(cachedRecords, record => record.id);
-  const currentRecords = queuedRecords.filter(
-    ({id, updatedAt}) => updatedAt >= (cachedRecordsById[id]?.updatedAt ?? 0),
+  const unmatchedRecords = new Map(
+    queuedRecords.map(record => [record.id, record]),
   );
-  return unionBy(currentRecords, cachedRecords, record => record.id);
+  const overlaidRecords = cachedRecords.map(cached => {
+    const queued = unmatchedRecords.get(cached.id);
+    if (!queued) {
+      return cached;
+    }
+    unmatchedRecords.delete(queued.id);
+    return queued.updatedAt >= cached.updatedAt ? queued : cached;
+  });
+  return [...overlaidRecords, ...unmatchedRecords.values()];
 };
